@@ -1,0 +1,41 @@
+import type { Month } from '../../domain/calendar/month';
+import type { ByMonth } from '../../domain/common/byMonth';
+import type { Documents } from '../../services/types/repository';
+import { NO_RECORDS, type Records } from '../state';
+
+const COLLECTIONS = Object.keys(NO_RECORDS) as (keyof Records)[];
+
+const isByMonth = (value: unknown): value is ByMonth<unknown> =>
+  typeof value === 'object' && value !== null && 'byMonth' in value;
+
+/** Records are immutable, so a changed document is one whose identity changed. */
+export function changedDocuments(before: Records, after: Records): Documents {
+  const changes: Documents = new Map();
+  for (const name of COLLECTIONS) {
+    const old: unknown = before[name];
+    const current: unknown = after[name];
+    if (old === current) continue;
+    if (isByMonth(old) && isByMonth(current)) {
+      for (const month of Object.keys({ ...old.byMonth, ...current.byMonth }) as Month[]) {
+        if (old.byMonth[month] !== current.byMonth[month])
+          changes.set(`${name}/${month}`, current.byMonth[month]);
+      }
+    } else {
+      changes.set(name, current);
+    }
+  }
+  return changes;
+}
+
+export const toDocuments = (records: Records): Documents => changedDocuments(NO_RECORDS, records);
+
+export function toRecords(documents: Documents): Records {
+  const whole: Record<string, unknown> = {};
+  const monthly: Record<string, { byMonth: Record<string, unknown> }> = {};
+  for (const [key, value] of documents) {
+    const [name = key, month] = key.split('/');
+    if (month === undefined) whole[name] = value;
+    else (monthly[name] ??= { byMonth: {} }).byMonth[month] = value;
+  }
+  return { ...NO_RECORDS, ...whole, ...monthly };
+}

@@ -1,0 +1,84 @@
+import { type StoreApi, createStore } from 'zustand/vanilla';
+import { type Refusal, isRefusal, refuse } from '../domain/common/refusal';
+import type { Services } from '../services/types';
+import { type Action, type ActionRefusal, isTyping } from './actions';
+import { changedDocuments, toDocuments, toRecords } from './persistence/documents';
+import { type Saver, createSaver } from './persistence/saver';
+import { catchUp, reduce } from './reducer';
+import type { Records, Stamp, State } from './state';
+
+/** `id` is the id of whatever the action created. */
+export type Outcome = { refused?: undefined; state: State; id: string } | ActionRefusal | Refusal<'busy'>;
+
+export type ActionListener = (after: State, before: State, action: Action) => void;
+
+export interface Store extends Pick<StoreApi<State>, 'getState' | 'subscribe'> {
+  send(action: Action): Outcome;
+  /** Hears each action that changed something, but not a replacement of all data. */
+  onAction(listener: ActionListener): () => void;
+  /** Swaps every record, in storage and then on screen, or rejects and changes nothing. */
+  replaceAll(records: Records): Promise<void>;
+  saver: Pick<Saver, 'status' | 'flush'>;
+}
+
+export type StoreServices = Pick<Services, 'repository' | 'clock' | 'newId'>;
+
+const TYPING_DELAY_MS = 400;
+
+/** Loads the person's records and catches up. Rejects when they cannot be read. */
+export async function openStore({ repository, clock, newId }: StoreServices): Promise<Store> {
+  const stored = toRecords(await repository.load());
+  const saver = createSaver(repository);
+  const listeners = new Set<ActionListener>();
+  let replacing = false;
+
+  function stampNow(): Stamp {
+    const now = clock.now();
+    const { day, time } = clock.wallClockAt(now);
+    return { now, today: day, time, id: newId() };
+  }
+
+  function caughtUp(records: Records): State {
+    const stamp = stampNow();
+    const state = catchUp({ ...records, today: stamp.today, time: stamp.time }, stamp);
+    saver.enqueue(changedDocuments(records, state), 0);
+    return state;
+  }
+
+  const { getState, setState, subscribe } = createStore<State>(() => caughtUp(stored));
+
+  return {
+    getState,
+    subscribe,
+    saver,
+    send(action) {
+      // A change to the old records must not be written over the new ones.
+      if (replacing) return refuse('busy');
+      const stamp = stampNow();
+      const before = getState();
+      const state = reduce(before, action, stamp);
+      if (isRefusal(state)) return state;
+      if (state !== before) {
+        saver.enqueue(changedDocuments(before, state), isTyping(action) ? TYPING_DELAY_MS : 0);
+        setState(state, true);
+        for (const listener of listeners) listener(state, before, action);
+      }
+      return { state, id: stamp.id };
+    },
+    onAction(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async replaceAll(records) {
+      replacing = true;
+      try {
+        await saver.flush();
+        await repository.replace(toDocuments(records));
+      } finally {
+        replacing = false;
+      }
+      saver.discard();
+      setState(caughtUp(records), true);
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Services } from '../types';
+import { createDeviceAlerts } from './alerts';
+import { deviceDisplay } from './display';
+import { vibrate } from './haptics';
+import { createJournalledRepository } from './storage/journalledRepository';
+import { createSystemServices } from './system';
+
+export const createDeviceServices = (): Services => ({
+  ...createSystemServices(),
+  repository: createJournalledRepository(AsyncStorage),
+  alerts: createDeviceAlerts(),
+  display: deviceDisplay,
+  vibrate,
+});

@@ -1,0 +1,51 @@
+import { MS_IN_MINUTE, wallClockFromMs, wallMs } from '../../domain/calendar/wallClock';
+import { memoLatest } from '../../domain/common/memo';
+import type { Clock } from '../types/system';
+
+// Every zone changes its offset on a quarter of an hour.
+const QUARTER_HOUR = 15 * MS_IN_MINUTE;
+const FULL_DAY = 96 * QUARTER_HOUR;
+
+const offsetsIn = memoLatest((timeZone: string | undefined) => {
+  const digits = {
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  } as const;
+  const format = new Intl.DateTimeFormat('en-US', { ...digits, hour12: false, timeZone });
+  const known = new Map<number, number>();
+
+  function measure(instant: number): number {
+    const [month = 1, day, year = 0, hour = 0, minute] = (format.format(instant).match(/\d+/g) ?? []).map(
+      Number,
+    );
+    // Some engines write midnight as 24.
+    return Date.UTC(year, month - 1, day, hour % 24, minute) - instant;
+  }
+
+  return (instant: number): number => {
+    const quarter = instant - (instant % QUARTER_HOUR);
+    const offset = known.get(quarter) ?? measure(quarter);
+    known.set(quarter, offset);
+    return offset;
+  };
+});
+
+/** Asks for the zone on each reading, because `Date` on Hermes keeps the zone that the app started in. */
+export const createZonedClock = (now: () => number, currentZone: () => string | undefined): Clock => ({
+  now,
+  wallClockAt: (instant) => wallClockFromMs(instant + offsetsIn(currentZone())(instant)),
+  instantOf(when) {
+    const offsetAt = offsetsIn(currentZone());
+    const wall = wallMs(when);
+    const byEarlierOffset = wall - offsetAt(wall - FULL_DAY);
+    const byLaterOffset = wall - offsetAt(wall + FULL_DAY);
+    // A time that occurs twice is its first; one that a clock change skips comes an hour later.
+    return (
+      [byEarlierOffset, byLaterOffset].find((instant) => instant + offsetAt(instant) === wall) ??
+      byEarlierOffset
+    );
+  },
+});
