@@ -1,0 +1,2 @@
+export { BarChart, type BarGroup } from './BarChart';
+export { LineChart } from './LineChart';

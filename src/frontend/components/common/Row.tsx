@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Lettering, type Tone, arrange, space } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Partial<Omit<TouchableProps, 'children' | 'style'>> {
+  title: string;
+  titleKind?: Lettering;
+  titleColor?: Tone;
+  /** Text under the title. Give `label` too when it is not a plain string. */
+  detail?: ReactNode;
+  icon?: IconName;
+  /** In place of `icon`. */
+  leading?: ReactNode;
+  /** At the right, inside the tappable area. A string is shown muted. */
+  value?: ReactNode;
+  chevron?: boolean;
+  /** Controls of their own, before and after the tappable area. */
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function Row(props: RowProps): ReactNode {
+  const {
+    title,
+    titleKind = 'label',
+    titleColor,
+    detail,
+    icon,
+    leading,
+    value,
+    chevron,
+    before,
+    after,
+    label,
+    ...touch
+  } = props;
+  const style = [styles.main, Boolean(before) && styles.afterControl, Boolean(after) && styles.beforeControl];
+  const parts = (
+    <>
+      {leading ?? (icon && <Icon name={icon} color={titleColor ?? 'muted'} />)}
+      <View style={arrange.fill}>
+        <Text kind={titleKind} color={titleColor}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text kind="caption" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {typeof value === 'string' ? (
+        <Text kind="caption" color="muted" style={styles.value}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+      {chevron && <Icon name="chevron-forward" size={18} color="muted" />}
+    </>
+  );
+  const spoken =
+    label ?? [title, detail, value].filter((part) => part && typeof part === 'string').join(', ');
+  return (
+    <View style={styles.row}>
+      {before}
+      {touch.onPress ? (
+        <Touchable {...touch} label={spoken} still style={style}>
+          {parts}
+        </Touchable>
+      ) : (
+        <View style={style}>{parts}</View>
+      )}
+      {after}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    paddingVertical: 9,
+  },
+  afterControl: { paddingLeft: 0 },
+  beforeControl: { paddingRight: space.xs },
+  value: { maxWidth: '55%', textAlign: 'right' },
+});

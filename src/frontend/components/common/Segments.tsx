@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { arrange, extent, radius, space, tone } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** Marks it as a place to drop what is being dragged. */
+  isDropTarget?: boolean;
+}
+
+interface SegmentsProps<Value> {
+  label: string;
+  /** Tabs switch what is shown; radios set a value. */
+  role?: 'tab' | 'radio';
+  segments: readonly Segment<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  equalWidths?: boolean;
+}
+
+export function Segments<Value extends string | number>(props: SegmentsProps<Value>): ReactNode {
+  const { label, role = 'radio', segments, value, onChange, equalWidths } = props;
+  return (
+    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {segments.map((segment) => {
+        const selected = segment.value === value;
+        return (
+          <Touchable
+            key={segment.value}
+            role={role}
+            label={segment.label}
+            aria-selected={role === 'tab' ? selected : undefined}
+            aria-checked={role === 'radio' ? selected : undefined}
+            onPress={() => onChange(segment.value)}
+            style={[styles.target, equalWidths && arrange.fill]}
+          >
+            <View
+              style={[
+                arrange.centre,
+                styles.face,
+                selected && styles.selected,
+                segment.isDropTarget && styles.dropTarget,
+              ]}
+            >
+              <Text
+                kind="chip"
+                centred
+                color={selected ? 'onAccentSoft' : segment.isDropTarget ? 'accent' : 'muted'}
+                style={styles.words}
+              >
+                {segment.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: 2,
+    borderRadius: radius.control,
+    backgroundColor: tone.card,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: extent.touch,
+    paddingVertical: space.xs,
+    paddingHorizontal: 2,
+  },
+  face: {
+    flexGrow: 1,
+    paddingHorizontal: 2,
+    borderRadius: radius.small,
+    borderWidth: 1,
+    borderColor: tone.clear,
+  },
+  selected: { backgroundColor: tone.accentSoft },
+  dropTarget: { borderStyle: 'dashed', borderColor: tone.accent },
+  words: { fontSize: 14, letterSpacing: -0.1 },
+});

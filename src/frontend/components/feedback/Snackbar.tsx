@@ -1,0 +1,57 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { arrange, extent, lift, radius, space, tone } from '../../theme';
+import { Appear, Button, Text } from '../common';
+import { currentSnack, dismissSnack } from './snack';
+
+const SHOWN_MS = { plain: 3500, withAction: 7000 };
+
+/** `besidePlus` leaves the floating plus uncovered. */
+export function Snackbar({ besidePlus }: { besidePlus: boolean }): ReactNode {
+  const snack = useStore(currentSnack);
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!snack) return;
+    AccessibilityInfo.announceForAccessibility(snack.text);
+    const timer = setTimeout(dismissSnack, snack.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    return () => clearTimeout(timer);
+  }, [snack]);
+
+  if (!snack) return null;
+  const { text, action } = snack;
+  const raisedBy = bottom + extent.tabBar + (besidePlus ? space.lg : space.xl);
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[arrange.column, styles.dock, besidePlus && styles.besidePlus, { bottom: raisedBy }]}
+    >
+      <Appear by="rise" role="status" style={[arrange.row, styles.snack, lift.floating]}>
+        <Text kind="label" style={[arrange.fill, styles.text]}>
+          {text}
+        </Text>
+        {action && (
+          <Button
+            small
+            look="quiet"
+            label={action.label}
+            onPress={() => {
+              dismissSnack();
+              action.onPress();
+            }}
+          />
+        )}
+      </Appear>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
+  besidePlus: { paddingRight: space.gutter + extent.plus + space.md },
+  snack: { minHeight: extent.plus, borderRadius: radius.card, backgroundColor: tone.control },
+  text: { paddingVertical: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+});

@@ -1,0 +1,18 @@
+import { createStore } from 'zustand/vanilla';
+import { t } from '../../i18n';
+
+export interface Snack {
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const currentSnack = createStore<Snack | null>(() => null);
+
+/** Shows a short message over whatever screen is open. */
+export const announce = (text: string, action?: Snack['action']): void =>
+  currentSnack.setState({ text, action }, true);
+
+export const offerUndo = (text: string, undo: () => void): void =>
+  announce(text, { label: t('common.undo'), onPress: undo });
+
+export const dismissSnack = (): void => currentSnack.setState(null, true);

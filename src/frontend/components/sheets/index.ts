@@ -1,0 +1,8 @@
+export { type Choice, ChoiceSheet, Choices } from './ChoiceSheet';
+export { ConfirmSheet } from './ConfirmSheet';
+export { CurrencySheet } from './CurrencySheet';
+export { DaySheet } from './DaySheet';
+export { MenuSheet } from './MenuSheet';
+export { SearchSheet } from './SearchSheet';
+export { Sheet } from './Sheet';
+export { TimeSheet } from './TimeSheet';

@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+import { startRuntime } from '../application/runtime';
+import type { Services } from '../services/types';
+import type { RuntimeWithServices } from './useRuntime';
+
+export type Launch = { runtime: RuntimeWithServices } | { failure: unknown };
+
+/** Opens the person's data and starts the app's effects. `launch` is undefined until that has ended. */
+export function useLaunch(services: Services): { launch: Launch | undefined; relaunch: () => void } {
+  const [attempt, setAttempt] = useState(0);
+  const [launch, setLaunch] = useState<Launch>();
+
+  useEffect(() => {
+    const starting = startRuntime(services).then(
+      (runtime): Launch => ({ runtime: { ...runtime, services } }),
+      (failure: unknown): Launch => ({ failure }),
+    );
+    void starting.then(setLaunch);
+    return () => void starting.then((ended) => 'runtime' in ended && ended.runtime.stop());
+  }, [services, attempt]);
+
+  return { launch, relaunch: () => setAttempt(attempt + 1) };
+}

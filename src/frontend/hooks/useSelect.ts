@@ -1,0 +1,34 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { State } from '../application/state';
+import { memoLatest } from '../domain/common/memo';
+import { useRuntime } from './useRuntime';
+
+/**
+ * Reads from the store, and renders again only when the result differs shallowly.
+ * A screen that is out of sight does no work, and catches up when it is shown.
+ */
+export function useSelect<Value>(selector: (state: State) => Value): Value {
+  const { store } = useRuntime();
+  const navigation = use(NavigationContext);
+  const select = memoLatest(useShallow(selector));
+
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stopWatchingFocus = navigation?.addListener('focus', onChange);
+      const stopWatchingStore = store.subscribe(() => {
+        if (navigation?.isFocused() ?? true) onChange();
+      });
+      return () => {
+        stopWatchingFocus?.();
+        stopWatchingStore();
+      };
+    },
+    [navigation, store],
+  );
+
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
+}
+
+export const useToday = (): State['today'] => useSelect(({ today }) => today);
