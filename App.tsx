@@ -1,0 +1,58 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { BlankSlate } from './src/frontend/components/common';
+import { iconFont } from './src/frontend/components/common/Icon';
+import { useLaunch } from './src/frontend/hooks/useLaunch';
+import { RuntimeContext } from './src/frontend/hooks/useRuntime';
+import { t } from './src/frontend/i18n';
+import { createFormats } from './src/frontend/i18n/formats';
+import { FormatsContext } from './src/frontend/i18n/useFormats';
+import { Shell } from './src/frontend/navigation/Shell';
+import type { Services } from './src/frontend/services/types';
+import { tone, typefaces } from './src/frontend/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [hasFonts, fontError] = useFonts({ ...typefaces, ...iconFont });
+  const [formats] = useState(() => createFormats(services.region));
+  const { launch, relaunch } = useLaunch(services);
+  const isReady = launch !== undefined && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <FormatsContext value={formats}>
+            <StatusBar style="light" />
+            {isReady &&
+              ('runtime' in launch ? (
+                <RuntimeContext value={launch.runtime}>
+                  <Shell />
+                </RuntimeContext>
+              ) : (
+                <BlankSlate
+                  icon="warning-outline"
+                  title={t('common.unreadable.title')}
+                  body={t('common.unreadable.body')}
+                  action={{ label: t('common.retry'), onPress: relaunch }}
+                />
+              ))}
+          </FormatsContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: tone.page } });

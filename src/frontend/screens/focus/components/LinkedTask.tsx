@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { taskById } from '../../../application/selectors/tasks';
+import { Banner, Text, TickMark, Touchable } from '../../../components/common';
+import { offerUndo } from '../../../components/feedback/snack';
+import { useSend, useServices } from '../../../hooks/useRuntime';
+import { useSelect } from '../../../hooks/useSelect';
+import { t } from '../../../i18n';
+import { arrange, extent } from '../../../theme';
+
+export function LinkedTask({
+  taskId,
+  offersCompletion,
+}: {
+  taskId: string | null;
+  offersCompletion: boolean;
+}): ReactNode {
+  const send = useSend();
+  const { vibrate } = useServices();
+  const task = useSelect((state) => taskById(state, taskId));
+  if (!task) return null;
+  const { id, title, award } = task;
+  const next = task.checklist.find(({ done }) => !done);
+
+  function tick(itemId: string): void {
+    vibrate('tick');
+    send({ type: 'checklist/tick', id, itemId, done: true });
+    offerUndo(t('focus.itemTicked'), () => send({ type: 'checklist/tick', id, itemId, done: false }));
+  }
+
+  return (
+    <View style={arrange.tightStack}>
+      <Text kind="heading" centred>
+        {title}
+      </Text>
+      {award && (
+        <Text color="good" centred>
+          {t('tasks.card.completed')}
+        </Text>
+      )}
+      {next && !award && (
+        <Touchable
+          role="checkbox"
+          aria-checked={false}
+          label={next.text}
+          onPress={() => tick(next.id)}
+          style={[arrange.row, styles.next]}
+        >
+          <TickMark shape="square" checked={false} />
+          <Text color="muted" numberOfLines={3} style={arrange.shrink}>
+            {next.text}
+          </Text>
+        </Touchable>
+      )}
+      {offersCompletion && !award && (
+        <Banner
+          icon="checkmark-done"
+          text={t('focus.workDone')}
+          action={{
+            look: 'primary',
+            label: t('focus.completeTask'),
+            onPress: () => send({ type: 'task/move', id, column: 'done' }),
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  next: { alignSelf: 'center', maxWidth: '100%', minHeight: extent.touch, marginTop: -6 },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Body } from '../../components/layout';
+import { type FocusArea, homeOrder } from '../../domain/profile/profile';
+import { useSelect } from '../../hooks/useSelect';
+import type { Area } from '../../navigation/area';
+import { focusArea } from '../focus/area';
+import { habitsArea } from '../habits/area';
+import { GoalTiles } from '../progress/components/GoalTiles';
+import { LevelCard } from '../progress/components/LevelCard';
+import { tasksArea } from '../tasks/area';
+import { PlusMenu } from './components/PlusMenu';
+
+const AREA_OF: Partial<Record<FocusArea, Area>> = { habits: habitsArea, tasks: tasksArea };
+
+const QUICK_ACTIONS = [tasksArea, habitsArea, focusArea].flatMap(({ quickAction }) => quickAction ?? []);
+
+export function PathScreen(): ReactNode {
+  const areas = useSelect(({ profile }) => homeOrder(profile.focusAreas));
+  return (
+    <>
+      <Body>
+        <LevelCard />
+        <GoalTiles />
+        {areas.map((area) => {
+          const AreaSection = AREA_OF[area]?.homeSection;
+          return AreaSection && <AreaSection key={area} />;
+        })}
+      </Body>
+      <PlusMenu shortcuts={QUICK_ACTIONS} />
+    </>
+  );
+}

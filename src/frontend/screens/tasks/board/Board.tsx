@@ -1,0 +1,80 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { BoardFilter } from '../../../domain/tasks/columns';
+import { COLUMNS, type Column, type Task } from '../../../domain/tasks/task';
+import { arrange } from '../../../theme';
+import { BoardColumn } from './BoardColumn';
+import { ColumnTabs } from './ColumnTabs';
+import { type BoardGeometry, PAGER_INSET } from './geometry';
+import { LiftedCard } from './LiftedCard';
+import { MoveSheet } from './MoveSheet';
+import { useBoardDrag } from './useBoardDrag';
+
+interface BoardProps {
+  geometry: BoardGeometry;
+  filter: BoardFilter;
+  /** The column in view. */
+  column: Column;
+  onColumnChange: (column: Column) => void;
+}
+
+export function Board({ geometry, filter: typedFilter, column, onColumnChange }: BoardProps): ReactNode {
+  const { surface, drag, finger, gesture } = useBoardDrag(geometry);
+  const filter = useDeferredValue(typedFilter);
+  const [taskToMove, setTaskToMove] = useState<Task>();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (surface.columnBeside(0) !== column) surface.showColumn(column, false);
+    }, [column, surface]),
+  );
+
+  function chooseColumn(chosen: Column): void {
+    if (geometry.showsAllColumns) onColumnChange(chosen);
+    else surface.showColumn(chosen);
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction="manipulation">
+        <View collapsable={false} style={[arrange.fill, styles.board]}>
+          <ColumnTabs filter={filter} column={column} drag={drag} onChoose={chooseColumn} />
+          <ScrollView
+            ref={(pager) => surface.attachPager(pager)}
+            tabIndex={0}
+            horizontal
+            pagingEnabled
+            snapToInterval={geometry.stride}
+            decelerationRate="fast"
+            disableIntervalMomentum
+            scrollEnabled={!geometry.showsAllColumns}
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) => onColumnChange(surface.followPager(nativeEvent.contentOffset.x))}
+            onLayout={({ nativeEvent }) => surface.placePager(nativeEvent.layout)}
+            style={styles.pager}
+          >
+            {COLUMNS.map((each) => (
+              <BoardColumn
+                key={each}
+                column={each}
+                filter={filter}
+                geometry={geometry}
+                surface={surface}
+                drag={drag}
+                onAskToMove={setTaskToMove}
+              />
+            ))}
+          </ScrollView>
+          <LiftedCard drag={drag} finger={finger} geometry={geometry} />
+        </View>
+      </GestureDetector>
+      {taskToMove && <MoveSheet task={taskToMove} filter={filter} onClose={() => setTaskToMove(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ board: { zIndex: 1 }, pager: { flex: 1, marginLeft: PAGER_INSET } });

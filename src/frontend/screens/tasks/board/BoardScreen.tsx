@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { BlankSlate } from '../../../components/common';
+import { Body, PlusButton } from '../../../components/layout';
+import { NO_FILTER, taskCount } from '../../../domain/tasks/columns';
+import type { Column } from '../../../domain/tasks/task';
+import { XP_FOR } from '../../../domain/xp/ledger';
+import { useSend } from '../../../hooks/useRuntime';
+import { useSelect } from '../../../hooks/useSelect';
+import { t } from '../../../i18n';
+import { arrange } from '../../../theme';
+import { openNewTask } from '../openNewTask';
+import { Board } from './Board';
+import { BoardFilters } from './BoardFilters';
+import { boardGeometry } from './geometry';
+
+export function BoardScreen(): ReactNode {
+  const navigation = useNavigation();
+  const send = useSend();
+  const { width } = useWindowDimensions();
+  const hasTasks = useSelect(({ tasks }) => taskCount(tasks) > 0);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [column, setColumn] = useState<Column>('todo');
+  const geometry = boardGeometry(width);
+
+  /** The new task must be in sight on return, so the search is cleared and Done gives way to To do. */
+  function addTask(): void {
+    setFilter({ ...filter, query: '' });
+    if (column === 'done') setColumn('todo');
+    openNewTask(navigation, send, { column, priority: filter.priority });
+  }
+
+  return (
+    <>
+      {hasTasks ? (
+        <View style={[arrange.fill, arrange.column, { maxWidth: geometry.width }]}>
+          <BoardFilters filter={filter} onChange={setFilter} />
+          <Board geometry={geometry} filter={filter} column={column} onColumnChange={setColumn} />
+        </View>
+      ) : (
+        <Body>
+          <BlankSlate
+            icon="checkbox"
+            title={t('tasks.board.empty.title')}
+            body={t('tasks.board.empty.body', { xp: XP_FOR.task.high })}
+            action={{ label: t('tasks.board.empty.action'), onPress: addTask }}
+          />
+        </Body>
+      )}
+      <PlusButton label={t('tasks.new')} onPress={addTask} />
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { type ReactNode, useState } from 'react';
+import { wallClockOf } from '../../../application/selectors/tasks';
+import { Banner, Chip, Chips, IconButton, Row, Rows, Section } from '../../../components/common';
+import { DaySheet, TimeSheet } from '../../../components/sheets';
+import { clockTime, hourOf } from '../../../domain/calendar/wallClock';
+import { QUICK_DAYS, dueOn, isOverdue, quickDays } from '../../../domain/tasks/deadline';
+import type { Deadline, Task } from '../../../domain/tasks/task';
+import { useAlertsDenied } from '../../../hooks/useAlertsDenied';
+import { useSend } from '../../../hooks/useRuntime';
+import { useSelect } from '../../../hooks/useSelect';
+import { t } from '../../../i18n';
+import { useFormats } from '../../../i18n/useFormats';
+import { distanceWords } from '../deadlineWords';
+import { ReminderRow } from './ReminderRow';
+
+function SilenceWarning(): ReactNode {
+  const isDenied = useAlertsDenied();
+  const isSwitchedOn = useSelect(({ profile }) => profile.reminders.tasks);
+  if (isSwitchedOn && !isDenied) return null;
+  return (
+    <Banner
+      icon="notifications-off-outline"
+      text={t(isDenied ? 'common.alertsDenied' : 'common.remindersOff')}
+    />
+  );
+}
+
+export function DeadlineSection({
+  id,
+  deadline,
+  column,
+}: Pick<Task, 'id' | 'deadline' | 'column'>): ReactNode {
+  const send = useSend();
+  const formats = useFormats();
+  const now = useSelect(wallClockOf);
+  const [sheet, setSheet] = useState<'day' | 'time'>();
+  const days = quickDays(now.day);
+  const chosenQuickDay = QUICK_DAYS.find((name) => days[name] === deadline?.day);
+  const isLate = isOverdue({ deadline, column }, now);
+  const set = (changed: Deadline | null): void =>
+    void send({ type: 'task/choose', id, details: { deadline: changed } });
+  const close = (): void => setSheet(undefined);
+
+  return (
+    <Section
+      title={t('tasks.deadline.label')}
+      aside={deadline && column !== 'done' ? distanceWords(deadline, now) : undefined}
+      asideColor={isLate ? 'bad' : 'muted'}
+    >
+      <Chips>
+        {QUICK_DAYS.map((name) => (
+          <Chip
+            key={name}
+            label={t(`tasks.deadline.quick.${name}`)}
+            selected={name === chosenQuickDay}
+            onPress={() => set(dueOn(days[name], deadline))}
+          />
+        ))}
+      </Chips>
+      <Rows>
+        <Row
+          icon="calendar-outline"
+          titleKind="body"
+          title={deadline ? formats.longDay(deadline.day, now.day) : t('tasks.deadline.pickDay')}
+          titleColor={isLate ? 'bad' : deadline ? undefined : 'muted'}
+          onPress={() => setSheet('day')}
+          after={
+            deadline && (
+              <IconButton
+                icon="close"
+                color="muted"
+                label={t('tasks.deadline.clearDay')}
+                onPress={() => set(null)}
+              />
+            )
+          }
+        />
+        {deadline && (
+          <Row
+            icon="time-outline"
+            titleKind="body"
+            title={deadline.time ? formats.time(deadline.time) : t('tasks.deadline.pickTime')}
+            titleColor={deadline.time ? undefined : 'muted'}
+            onPress={() => setSheet('time')}
+            after={
+              deadline.time && (
+                <IconButton
+                  icon="close"
+                  color="muted"
+                  label={t('tasks.deadline.clearTime')}
+                  onPress={() => set({ ...deadline, time: null })}
+                />
+              )
+            }
+          />
+        )}
+        {deadline && column !== 'done' && <ReminderRow deadline={deadline} now={now} onChange={set} />}
+      </Rows>
+      {deadline?.reminder && column !== 'done' && <SilenceWarning />}
+      {sheet === 'day' && (
+        <DaySheet
+          title={t('tasks.deadline.label')}
+          value={deadline?.day}
+          today={now.day}
+          onChoose={(day) => set(dueOn(day, deadline))}
+          onClose={close}
+        />
+      )}
+      {sheet === 'time' && deadline && (
+        <TimeSheet
+          title={t('tasks.deadline.time')}
+          value={deadline.time ?? clockTime(Math.min(23, hourOf(now.time) + 1), 0)}
+          onChoose={(time) => set({ ...deadline, time })}
+          onClose={close}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { taskById } from '../../../application/selectors/tasks';
+import { BlankSlate, Segments, Text } from '../../../components/common';
+import { FormBody, HeaderPill, Screen } from '../../../components/layout';
+import { COLUMNS, type Task, hasTypedContent } from '../../../domain/tasks/task';
+import { useSelect, useToday } from '../../../hooks/useSelect';
+import { t } from '../../../i18n';
+import { useFormats } from '../../../i18n/useFormats';
+import type { RouteProps } from '../../../navigation/area';
+import { space } from '../../../theme';
+import { XpEarned, XpPreview } from '../../progress/components/XpPreview';
+import { Checklist } from './Checklist';
+import { DeadlineSection } from './DeadlineSection';
+import { FocusButton } from './FocusButton';
+import { FocusSection } from './FocusSection';
+import { MainButton } from './MainButton';
+import { NotesField } from './NotesField';
+import { PriorityChoice } from './PriorityChoice';
+import { SavedMark } from './SavedMark';
+import { TitleField } from './TitleField';
+import { useCardActions } from './useCardActions';
+
+function TaskCard({ task, isNew }: { task: Task; isNew: boolean }): ReactNode {
+  const formats = useFormats();
+  const today = useToday();
+  const titleInput = useRef<TextInput>(null);
+  const { id, title, notes, column, priority, deadline, checklist, award, unaccepted, createdOn } = task;
+  const { wasTitleMissed, settleTyping, moveTo, duplicate, remove } = useCardActions(id, titleInput);
+
+  return (
+    <Screen
+      title={t('tasks.card.heading')}
+      trailing={
+        <>
+          {hasTypedContent(task) && <SavedMark />}
+          <HeaderPill
+            buttons={[
+              { label: t('tasks.card.duplicate'), icon: 'copy-outline', onPress: duplicate },
+              { label: t('common.delete'), icon: 'trash-outline', onPress: remove },
+            ]}
+          />
+        </>
+      }
+      actions={
+        <>
+          <FocusButton taskId={id} settleTyping={settleTyping} />
+          <MainButton
+            id={id}
+            isNew={isNew}
+            isDone={award !== null}
+            settleTyping={settleTyping}
+            moveTo={moveTo}
+          />
+        </>
+      }
+    >
+      <FormBody>
+        <TitleField
+          ref={titleInput}
+          id={id}
+          title={title}
+          unaccepted={unaccepted?.title}
+          autoFocus={isNew}
+          wasMissed={wasTitleMissed}
+        />
+        <NotesField id={id} notes={notes} unaccepted={unaccepted?.notes} />
+        <Segments
+          label={t('tasks.column.label')}
+          segments={COLUMNS.map((value) => ({ value, label: t(`tasks.column.${value}`) }))}
+          value={column}
+          onChange={moveTo}
+        />
+        {award ? <XpEarned award={award} /> : <XpPreview taskId={id} />}
+        <PriorityChoice id={id} priority={priority} />
+        <DeadlineSection id={id} deadline={deadline} column={column} />
+        <Checklist
+          id={id}
+          items={checklist}
+          line={unaccepted?.line}
+          onFinish={award || isNew ? undefined : () => moveTo('done')}
+        />
+        <FocusSection taskId={id} />
+        <Text kind="caption" color="muted" centred style={styles.created}>
+          {t('tasks.card.created', { day: formats.longDay(createdOn, today) })}
+        </Text>
+      </FormBody>
+    </Screen>
+  );
+}
+
+/** One screen for new and saved tasks. Every keystroke goes to the store, so there is nothing to lose by leaving. */
+export function TaskCardScreen({ route }: RouteProps<'TaskCard'>): ReactNode {
+  const navigation = useNavigation();
+  const { id, isNew = false } = route.params;
+  const task = useSelect((state) => taskById(state, id));
+  if (task) return <TaskCard key={id} task={task} isNew={isNew} />;
+  return (
+    <Screen title={t('tasks.card.heading')}>
+      <BlankSlate
+        icon="trash-outline"
+        title={t('tasks.card.gone.title')}
+        body={t('tasks.card.gone.body')}
+        action={{ label: t('common.close'), onPress: navigation.goBack }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ created: { marginTop: space.sm } });
