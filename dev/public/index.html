@@ -1,0 +1,46 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/favicon.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        background: #14100d;
+        color-scheme: dark;
+        overscroll-behavior: none;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* What phones do by themselves: text fields grow, and scroll bars take no room. */
+      #root textarea,
+      [aria-modal] textarea {
+        field-sizing: content;
+      }
+      * {
+        scrollbar-width: none;
+        -webkit-font-smoothing: antialiased;
+        text-rendering: geometricPrecision;
+      }
+      :focus-visible {
+        outline: 2px solid #f6efe6;
+        outline-offset: -2px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <main id="root"></main>
+  </body>
+</html>
