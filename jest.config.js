@@ -1,0 +1,23 @@
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/setup.js'],
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
+  resolver: 'react-native-worklets/jest/resolver',
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation|victory))',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 240_000 };
