@@ -2,8 +2,11 @@ import { enableScreens } from 'react-native-screens';
 import { createSystemServices } from '../../src/frontend/services/device/system';
 import type { Services } from '../../src/frontend/services/types';
 import { createBrowserAlerts } from './alerts';
+import { createBrowserBackupServices } from './backup';
+import { createBrowserCommunityServices } from './community';
 import { createBrowserDisplay } from './display';
 import { toggleWithSpace } from './keyboard';
+import { createBrowserPhotoServices } from './photos';
 import { createBrowserRepository } from './repository';
 
 /** The phone's own services where they work in a browser, and stand-ins for the rest. */
@@ -18,5 +21,8 @@ export function createBrowserServices(): Services {
     alerts: createBrowserAlerts(),
     display: createBrowserDisplay(),
     vibrate: () => undefined,
+    ...createBrowserPhotoServices(),
+    ...createBrowserCommunityServices(),
+    ...createBrowserBackupServices(),
   };
 }

@@ -1,6 +1,10 @@
 import type { Refusal } from '../domain/common/refusal';
+import { backupHandlers } from './handlers/backup';
 import { boardHandlers } from './handlers/board';
+import { bodyHandlers } from './handlers/body';
 import { checklistHandlers } from './handlers/checklist';
+import { communityHandlers } from './handlers/community';
+import { financeHandlers } from './handlers/finance';
 import { focusHandlers } from './handlers/focus';
 import { habitEditorHandlers } from './handlers/habitEditor';
 import { habitHandlers } from './handlers/habits';
@@ -19,6 +23,10 @@ export const handlers = {
   ...habitHandlers,
   ...habitEditorHandlers,
   ...focusHandlers,
+  ...financeHandlers,
+  ...bodyHandlers,
+  ...communityHandlers,
+  ...backupHandlers,
 };
 
 type Handlers = typeof handlers;

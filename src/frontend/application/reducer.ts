@@ -1,5 +1,6 @@
 import { isRefusal } from '../domain/common/refusal';
 import { type Action, type ActionRefusal, handlers } from './actions';
+import { runContributions } from './handlers/finance/contributions';
 import { settleTimer } from './handlers/focus';
 import { markHighestLevel } from './handlers/profile';
 import type { Stamp, State } from './state';
@@ -11,7 +12,7 @@ const followClock: Step = (state, { today, time }) =>
   state.today === today && state.time === time ? state : { ...state, today, time };
 
 /** What the passing of time brings about. */
-const TIME_STEPS: readonly Step[] = [followClock, settleTimer];
+const TIME_STEPS: readonly Step[] = [followClock, settleTimer, runContributions];
 
 /** What any change may have earned. */
 const REWARD_STEPS: readonly Step[] = [markHighestLevel];

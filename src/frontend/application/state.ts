@@ -1,6 +1,10 @@
+import { type BackupRecords, NO_BACKUP_RECORDS } from '../domain/backup/records';
+import { type BodyRecords, NO_BODY_RECORDS } from '../domain/body/records';
 import type { Day } from '../domain/calendar/day';
 import type { ClockTime } from '../domain/calendar/wallClock';
 import { type MonthlyRows, NO_MONTHS } from '../domain/common/byMonth';
+import { type CommunityRecords, NO_COMMUNITY_RECORDS } from '../domain/community/records';
+import { type FinanceRecords, NO_FINANCE_RECORDS } from '../domain/finance/records';
 import {
   DEFAULT_FOCUS_SETTINGS,
   type FocusSession,
@@ -16,7 +20,8 @@ import type { Task, Tasks } from '../domain/tasks/task';
 import type { Ledger } from '../domain/xp/ledger';
 
 /** Everything that is stored. Each key is one document, or one a month where it is a `ByMonth`. */
-export interface Records extends ProgressRecords {
+export interface Records
+  extends ProgressRecords, FinanceRecords, BodyRecords, CommunityRecords, BackupRecords {
   profile: Profile;
   xpEvents: Ledger;
   tasks: Tasks;
@@ -40,6 +45,10 @@ export const NO_RECORDS: Records = {
   focusTimer: IDLE_TIMER,
   focusSessions: NO_MONTHS,
   ...NO_PROGRESS_RECORDS,
+  ...NO_FINANCE_RECORDS,
+  ...NO_BODY_RECORDS,
+  ...NO_COMMUNITY_RECORDS,
+  ...NO_BACKUP_RECORDS,
 };
 
 /** The records, and the wall clock as of the latest action. */

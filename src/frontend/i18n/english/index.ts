@@ -1,9 +1,14 @@
+import { coreAchievements } from './achievements';
+import { body, bodyAchievements, bodyRefusals } from './body';
 import { common, commonRefusals } from './common';
+import { community, communityRefusals } from './community';
+import { finance, financeAchievements, financeRefusals } from './finance';
 import { focus } from './focus';
 import { habitRefusals, habits } from './habits';
 import { home } from './home';
 import { onboarding } from './onboarding';
 import { progress } from './progress';
+import { settings, settingsRefusals } from './settings';
 import { taskRefusals, tasks } from './tasks';
 
 export const english = {
@@ -14,5 +19,18 @@ export const english = {
   habits,
   focus,
   progress,
-  refusals: { ...commonRefusals, ...taskRefusals, ...habitRefusals },
+  finance,
+  body,
+  community,
+  settings,
+  achievements: { ...coreAchievements, ...bodyAchievements, ...financeAchievements },
+  refusals: {
+    ...commonRefusals,
+    ...taskRefusals,
+    ...habitRefusals,
+    ...financeRefusals,
+    ...bodyRefusals,
+    ...communityRefusals,
+    ...settingsRefusals,
+  },
 } as const;

@@ -3,6 +3,8 @@ import { Body } from '../../components/layout';
 import { type FocusArea, homeOrder } from '../../domain/profile/profile';
 import { useSelect } from '../../hooks/useSelect';
 import type { Area } from '../../navigation/area';
+import { bodyArea } from '../body/area';
+import { financeArea } from '../finance/area';
 import { focusArea } from '../focus/area';
 import { habitsArea } from '../habits/area';
 import { GoalTiles } from '../progress/components/GoalTiles';
@@ -10,9 +12,16 @@ import { LevelCard } from '../progress/components/LevelCard';
 import { tasksArea } from '../tasks/area';
 import { PlusMenu } from './components/PlusMenu';
 
-const AREA_OF: Partial<Record<FocusArea, Area>> = { habits: habitsArea, tasks: tasksArea };
+const AREA_OF: Record<FocusArea, Area> = {
+  habits: habitsArea,
+  tasks: tasksArea,
+  body: bodyArea,
+  finance: financeArea,
+};
 
-const QUICK_ACTIONS = [tasksArea, habitsArea, focusArea].flatMap(({ quickAction }) => quickAction ?? []);
+const QUICK_ACTIONS = [tasksArea, habitsArea, focusArea, financeArea, bodyArea].flatMap(
+  ({ quickAction }) => quickAction ?? [],
+);
 
 export function PathScreen(): ReactNode {
   const areas = useSelect(({ profile }) => homeOrder(profile.focusAreas));
@@ -22,7 +31,7 @@ export function PathScreen(): ReactNode {
         <LevelCard />
         <GoalTiles />
         {areas.map((area) => {
-          const AreaSection = AREA_OF[area]?.homeSection;
+          const AreaSection = AREA_OF[area].homeSection;
           return AreaSection && <AreaSection key={area} />;
         })}
       </Body>

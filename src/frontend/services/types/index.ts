@@ -1,9 +1,12 @@
 import type { Alerts } from './alerts';
+import type { BackupServices } from './backup';
+import type { CommunityServices } from './community';
+import type { PhotoServices } from './photos';
 import type { Repository } from './repository';
 import type { Clock, Display, Haptic, Lifecycle, Region } from './system';
 
 /** Everything the app needs from outside. An entry point builds it and hands it to `App`. */
-export interface Services {
+export interface Services extends PhotoServices, CommunityServices, BackupServices {
   repository: Repository;
   clock: Clock;
   newId(): string;

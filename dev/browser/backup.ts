@@ -1,0 +1,3 @@
+import type { BackupServices } from '../../src/frontend/services/types/backup';
+
+export const createBrowserBackupServices = (): BackupServices => ({});

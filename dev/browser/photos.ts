@@ -1,0 +1,3 @@
+import type { PhotoServices } from '../../src/frontend/services/types/photos';
+
+export const createBrowserPhotoServices = (): PhotoServices => ({});

@@ -1,0 +1,3 @@
+import type { Chapter } from './story';
+
+export const livedProgress: Chapter = (records) => records;

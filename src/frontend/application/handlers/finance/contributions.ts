@@ -1,0 +1,3 @@
+import type { State } from '../../state';
+
+export const runContributions = (state: State): State => state;

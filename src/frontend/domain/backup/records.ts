@@ -1,0 +1,3 @@
+export type BackupRecords = object;
+
+export const NO_BACKUP_RECORDS: BackupRecords = {};

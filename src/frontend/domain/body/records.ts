@@ -1,0 +1,3 @@
+export type BodyRecords = object;
+
+export const NO_BODY_RECORDS: BodyRecords = {};

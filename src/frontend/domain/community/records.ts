@@ -1,0 +1,3 @@
+export type CommunityRecords = object;
+
+export const NO_COMMUNITY_RECORDS: CommunityRecords = {};

@@ -1,0 +1,3 @@
+export type FinanceRecords = object;
+
+export const NO_FINANCE_RECORDS: FinanceRecords = {};

@@ -1,0 +1,3 @@
+export const community = {} as const;
+
+export const communityRefusals = {} as const;

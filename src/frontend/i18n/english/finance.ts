@@ -1,0 +1,5 @@
+export const finance = {} as const;
+
+export const financeRefusals = {} as const;
+
+export const financeAchievements = {} as const;

@@ -1,0 +1,3 @@
+export const settings = {} as const;
+
+export const settingsRefusals = {} as const;

@@ -1,0 +1,3 @@
+import type { BackupServices } from '../types/backup';
+
+export const createBackupServices = (): BackupServices => ({});

@@ -1,0 +1,3 @@
+import type { CommunityServices } from '../types/community';
+
+export const createCommunityServices = (): CommunityServices => ({});
