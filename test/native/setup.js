@@ -30,6 +30,17 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-notifications', () => require('./phoneNotifications'));
 
+// Nothing is laid out here, and a list without a size draws no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(80),
+  };
+});
+
 // An error boundary would otherwise hide a crash.
 let logged;
 beforeEach(() => {
