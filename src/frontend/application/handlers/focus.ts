@@ -1,13 +1,19 @@
+import { MS_IN_MINUTE } from '../../domain/calendar/wallClock';
 import { appendRow } from '../../domain/common/byMonth';
-import { isRefusal } from '../../domain/common/refusal';
+import { type Refusal, isRefusal } from '../../domain/common/refusal';
+import { latestSessions } from '../../domain/focus/statistics';
 import {
   type ActivePhase,
+  FOCUS_RANGES,
+  FOCUS_SETTING_NAMES,
+  type FocusSettings,
   afterBreak,
   afterWork,
   msLeft,
   phaseEnd,
   runningFor,
 } from '../../domain/focus/timer';
+import { checkRange } from '../../domain/text/typedNumber';
 import { XP_FOR, recordXp } from '../../domain/xp/ledger';
 import { taskById } from '../selectors/tasks';
 import type { Stamp, State } from '../state';
@@ -54,10 +60,23 @@ function endPhase(state: State, at: number): State {
   };
 }
 
+const NIGHTS_REST_MS = 5 * 60 * MS_IN_MINUTE;
+
+/** A new day counts its cycles from one, but not for someone who is working through midnight. */
+function restOvernight(state: State, { now, today }: Stamp): State {
+  const { focusTimer, focusSessions } = state;
+  if (focusTimer.active || focusTimer.cyclesDone === 0) return state;
+  const [latest] = latestSessions(focusSessions, 1);
+  if (latest && (latest.date === today || now - latest.startedAt < NIGHTS_REST_MS)) return state;
+  return { ...state, focusTimer: { ...focusTimer, cyclesDone: 0 } };
+}
+
 /** Ends each phase whose time ran out, at its stored end. */
 export function settleTimer(state: State, stamp: Stamp): State {
   const end = phaseEnd(state.focusTimer);
-  return end !== undefined && end <= stamp.now ? settleTimer(endPhase(state, end), stamp) : state;
+  return end !== undefined && end <= stamp.now
+    ? settleTimer(endPhase(state, end), stamp)
+    : restOvernight(state, stamp);
 }
 
 const stopTimer = (state: State, _: object, { now }: Stamp): State =>
@@ -69,6 +88,12 @@ function linkTask(state: State, { taskId }: { taskId: string | null }, stamp: St
   const stopped = stopTimer(state, {}, stamp);
   return { ...stopped, focusTimer: { ...stopped.focusTimer, taskId, workCompleted: false } };
 }
+
+/** So that the next session is not counted towards a task that is already done. */
+const dropFinishedTask = (state: State, _: object, stamp: Stamp): State =>
+  !state.focusTimer.active && taskById(state, state.focusTimer.taskId)?.column === 'done'
+    ? linkTask(state, { taskId: null }, stamp)
+    : state;
 
 function startWork(state: State, _: object, stamp: Stamp): State {
   if (state.focusTimer.active) return state;
@@ -101,8 +126,22 @@ function resumeTimer(state: State, _: object, { now }: Stamp): State {
 
 const skipPhase = (state: State, _: object, { now }: Stamp): State => endPhase(state, now);
 
+/** The phase under way keeps the length it began with. */
+function configureTimer(
+  state: State,
+  { changes }: { changes: Partial<FocusSettings> },
+): State | Refusal<'outOfRange'> {
+  for (const name of FOCUS_SETTING_NAMES) {
+    const refusal = changes[name] !== undefined && checkRange(changes[name], FOCUS_RANGES[name], name);
+    if (refusal) return refusal;
+  }
+  return { ...state, focusSettings: { ...state.focusSettings, ...changes } };
+}
+
 export const focusHandlers = {
+  'focus/configure': configureTimer,
   'focus/link': linkTask,
+  'focus/dropFinishedTask': dropFinishedTask,
   'focus/start': startWork,
   'focus/pause': pauseTimer,
   'focus/resume': resumeTimer,

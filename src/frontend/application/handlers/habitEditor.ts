@@ -1,45 +1,54 @@
-import { WEEKDAYS, type Weekday } from '../../domain/calendar/day';
-import { putById } from '../../domain/common/lists';
-import { sameItems } from '../../domain/common/memo';
+import { WEEKDAYS, type Weekday, addDays } from '../../domain/calendar/day';
 import { type Refusal, refuse } from '../../domain/common/refusal';
-import { HABIT_LIMITS, type Habit, latestSchedule, withSchedule } from '../../domain/habits/habit';
-import { withoutHabit } from '../../domain/habits/logs';
-import { checkRequired } from '../../domain/text/typedText';
+import { HABIT_LIMITS, type Habit, isPaused, pausedFrom, withWeekdays } from '../../domain/habits/habit';
+import { isTicked, withoutHabit } from '../../domain/habits/logs';
+import { checkLength, checkRequired } from '../../domain/text/typedText';
+import { habitById } from '../selectors/habits';
 import type { Stamp, State } from '../state';
+import { withHabit } from './habits';
 
-type HabitForm = Pick<Habit, 'name' | 'icon'> & { id?: string; weekdays: readonly Weekday[] };
+interface HabitForm extends Pick<Habit, 'name' | 'icon' | 'reminderTime' | 'message'> {
+  id?: string;
+  weekdays: readonly Weekday[];
+}
 
 function saveHabit(
   state: State,
-  form: HabitForm,
+  { id, name, icon, reminderTime, message, ...form }: HabitForm,
   stamp: Stamp,
 ): State | Refusal<'required' | 'tooLong' | 'noWeekday' | 'gone'> {
   const weekdays = WEEKDAYS.filter((weekday) => form.weekdays.includes(weekday));
-  const refusal = checkRequired(form.name, HABIT_LIMITS.name, 'name');
+  const refusal =
+    checkRequired(name, HABIT_LIMITS.name, 'name') ?? checkLength(message, HABIT_LIMITS.message, 'message');
   if (refusal) return refusal;
   if (weekdays.length === 0) return refuse('noWeekday', 'weekdays');
 
-  const details = { name: form.name.trim(), icon: form.icon };
-  if (form.id === undefined) {
+  const details = { name: name.trim(), icon, reminderTime, message: message.trim() };
+  if (id === undefined) {
     const schedules = [{ from: stamp.today, weekdays, paused: false }] as const;
-    const habit = {
-      id: stamp.id,
-      ...details,
-      schedules,
-      reminderTime: null,
-      message: '',
-      createdAt: stamp.now,
-    };
-    return { ...state, habits: [...state.habits, habit] };
+    return withHabit(state, { id: stamp.id, ...details, schedules, createdAt: stamp.now });
   }
 
-  const habit = state.habits.find(({ id }) => id === form.id);
+  const habit = habitById(state, id);
   if (!habit) return refuse('gone');
-  const current = latestSchedule(habit);
-  const planned = sameItems(current.weekdays, weekdays)
-    ? habit
-    : withSchedule(habit, { ...current, from: stamp.today, weekdays });
-  return { ...state, habits: putById(state.habits, { ...planned, ...details }) };
+  return withHabit(state, { ...withWeekdays(habit, stamp.today, weekdays), ...details });
+}
+
+/** After today's tick the pause begins tomorrow, so that the tick stays in the streak. */
+function pauseHabit(state: State, { id }: { id: string }, { today }: Stamp): State | Refusal<'gone'> {
+  const habit = habitById(state, id);
+  if (!habit) return refuse('gone');
+  if (isPaused(habit)) return state;
+  return withHabit(
+    state,
+    pausedFrom(habit, isTicked(state.habitLogs, id, today) ? addDays(today, 1) : today),
+  );
+}
+
+function resumeHabit(state: State, { id }: { id: string }, { today }: Stamp): State | Refusal<'gone'> {
+  const habit = habitById(state, id);
+  if (!habit) return refuse('gone');
+  return isPaused(habit) ? withHabit(state, pausedFrom(habit, today, false)) : state;
 }
 
 /** The habit's XP stays in the ledger. */
@@ -51,5 +60,7 @@ const deleteHabit = (state: State, { id }: { id: string }): State => ({
 
 export const habitEditorHandlers = {
   'habit/save': saveHabit,
+  'habit/pause': pauseHabit,
+  'habit/resume': resumeHabit,
   'habit/delete': deleteHabit,
 };

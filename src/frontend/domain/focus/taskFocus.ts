@@ -1,11 +1,9 @@
 import { type MonthlyRows, shardsOf } from '../common/byMonth';
-import { sumOf } from '../common/lists';
 import { memoLatest } from '../common/memo';
+import { type FocusTotal, totalOf } from './statistics';
 import type { FocusSession } from './timer';
 
-export interface TaskFocus {
-  seconds: number;
-  completedCount: number;
+export interface TaskFocus extends FocusTotal {
   /** Newest first. */
   sessions: readonly FocusSession[];
 }
@@ -14,9 +12,5 @@ export const focusOnTask = memoLatest((all: MonthlyRows<FocusSession>, taskId: s
   const sessions = shardsOf(all)
     .flatMap((rows) => rows.filter((session) => session.taskId === taskId))
     .reverse();
-  return {
-    seconds: sumOf(sessions, ({ actualSec }) => actualSec),
-    completedCount: sessions.filter(({ completed }) => completed).length,
-    sessions,
-  };
+  return { ...totalOf(sessions), sessions };
 });

@@ -1,5 +1,6 @@
 import type { Day } from '../calendar/day';
 import type { ClockTime } from '../calendar/wallClock';
+import type { NumberRange } from '../text/typedNumber';
 
 export type Phase = 'work' | 'shortBreak' | 'longBreak';
 
@@ -16,6 +17,16 @@ export const DEFAULT_FOCUS_SETTINGS: FocusSettings = {
   longMin: 15,
   cyclesBeforeLong: 4,
 };
+
+/** What a person can choose. The timer itself runs any stored length. */
+export const FOCUS_RANGES: Readonly<Record<keyof FocusSettings, NumberRange>> = {
+  workMin: { min: 5, max: 90 },
+  shortMin: { min: 1, max: 30 },
+  longMin: { min: 5, max: 60 },
+  cyclesBeforeLong: { min: 2, max: 8 },
+};
+
+export const FOCUS_SETTING_NAMES = Object.keys(FOCUS_RANGES) as readonly (keyof FocusSettings)[];
 
 /** A stretch of work. Breaks are not recorded. */
 export interface FocusSession {

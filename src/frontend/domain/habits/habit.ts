@@ -1,5 +1,6 @@
 import { type Day, type Weekday, weekdayOf } from '../calendar/day';
 import type { ClockTime } from '../calendar/wallClock';
+import { sameItems } from '../common/memo';
 
 export const HABIT_LIMITS = { name: 60, message: 140 } as const;
 
@@ -43,13 +44,37 @@ export function isScheduledOn(habit: Habit, day: Day): boolean {
   return schedule !== undefined && !schedule.paused && schedule.weekdays.includes(weekdayOf(day));
 }
 
+/** True from the moment of pausing, also when the pause itself begins tomorrow. */
+export const isPaused = (habit: Habit): boolean => latestSchedule(habit).paused;
+
+/** Replaces whatever was planned from the schedule's day on. One that changes nothing is not kept. */
 export function withSchedule(habit: Habit, schedule: Schedule): Habit {
   const [first, ...rest] = habit.schedules.filter(({ from }) => from < schedule.from);
-  return { ...habit, schedules: first ? [first, ...rest, schedule] : [schedule] };
+  if (!first) return { ...habit, schedules: [schedule] };
+  const { paused, weekdays } = rest.at(-1) ?? first;
+  const isSame = paused === schedule.paused && sameItems(weekdays, schedule.weekdays);
+  return { ...habit, schedules: isSame ? [first, ...rest] : [first, ...rest, schedule] };
+}
+
+export const pausedFrom = (habit: Habit, from: Day, paused = true): Habit =>
+  withSchedule(habit, { ...latestSchedule(habit), from, paused });
+
+/** A pause that is still to begin keeps its day. */
+export function withWeekdays(habit: Habit, from: Day, weekdays: readonly Weekday[]): Habit {
+  const latest = latestSchedule(habit);
+  const { paused } = scheduleOn(habit, from) ?? latest;
+  const changed = withSchedule(habit, { from, weekdays, paused });
+  return paused === latest.paused ? changed : pausedFrom(changed, latest.from, latest.paused);
+}
+
+/** Moves the habit's start, either way, along with the schedule that then comes first. */
+export function startingOn(habit: Habit, day: Day): Habit {
+  if (day === startOf(habit)) return habit;
+  const first = scheduleOn(habit, day) ?? habit.schedules[0];
+  const later = habit.schedules.filter(({ from }) => from > first.from);
+  return { ...habit, schedules: [{ ...first, from: day }, ...later] };
 }
 
 /** Filling in a day before the habit began moves its first schedule back to that day. */
-export function begunBy(habit: Habit, day: Day): Habit {
-  const [first, ...rest] = habit.schedules;
-  return first.from <= day ? habit : { ...habit, schedules: [{ ...first, from: day }, ...rest] };
-}
+export const begunBy = (habit: Habit, day: Day): Habit =>
+  day < startOf(habit) ? startingOn(habit, day) : habit;

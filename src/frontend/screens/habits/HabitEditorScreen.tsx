@@ -51,6 +51,8 @@ export function HabitEditorScreen({ route }: RouteProps<'HabitEditor'>): ReactNo
     name: habit?.name ?? '',
     icon: habit?.icon ?? 'flame',
     weekdays: habit ? latestSchedule(habit).weekdays : WEEKDAYS,
+    reminderTime: habit?.reminderTime ?? null,
+    message: habit?.message ?? '',
   });
   return (
     <FormScreen

@@ -1,0 +1,54 @@
+import { type Day, daysFrom } from '../calendar/day';
+import { monthOf } from '../calendar/month';
+import { type MonthlyRows, monthsOf, rowsIn, shardsOf } from '../common/byMonth';
+import { memoByIdentity } from '../common/memo';
+import type { FocusSession } from './timer';
+
+type Sessions = MonthlyRows<FocusSession>;
+
+/** The time includes work that was stopped early. The count does not. */
+export interface FocusTotal {
+  seconds: number;
+  completedCount: number;
+}
+
+const NO_FOCUS: FocusTotal = { seconds: 0, completedCount: 0 };
+
+const plus = (a: FocusTotal, b: FocusTotal): FocusTotal => ({
+  seconds: a.seconds + b.seconds,
+  completedCount: a.completedCount + b.completedCount,
+});
+
+const withSession = (total: FocusTotal, { actualSec, completed }: FocusSession): FocusTotal =>
+  plus(total, { seconds: actualSec, completedCount: Number(completed) });
+
+export const totalOf = memoByIdentity((rows: readonly FocusSession[]) => rows.reduce(withSession, NO_FOCUS));
+
+const totalsByDay = memoByIdentity((rows: readonly FocusSession[]) => {
+  const totals = new Map<Day, FocusTotal>();
+  for (const row of rows) totals.set(row.date, withSession(totals.get(row.date) ?? NO_FOCUS, row));
+  return totals;
+});
+
+/** Work that runs past midnight belongs to the day it began. */
+export const focusOnDay = (all: Sessions, day: Day): FocusTotal =>
+  totalsByDay(rowsIn(all, monthOf(day))).get(day) ?? NO_FOCUS;
+
+export const focusInWeek = (all: Sessions, monday: Day): FocusTotal =>
+  daysFrom(monday, 7).reduce((total, day) => plus(total, focusOnDay(all, day)), NO_FOCUS);
+
+export const focusEver = (all: Sessions): FocusTotal => shardsOf(all).map(totalOf).reduce(plus, NO_FOCUS);
+
+/** Newest first. Only the months that hold them are read. */
+export function latestSessions(all: Sessions, count: number): FocusSession[] {
+  const found: FocusSession[] = [];
+  for (const month of [...monthsOf(all)].reverse()) {
+    if (found.length >= count) break;
+    found.push(
+      ...rowsIn(all, month)
+        .slice(found.length - count)
+        .reverse(),
+    );
+  }
+  return found;
+}
