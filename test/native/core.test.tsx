@@ -15,3 +15,23 @@ test('a new person onboards, finishes a task, and finds the XP again after a res
   await relaunchApp();
   expect(screen.getByText('60 to level 2')).toBeOnTheScreen();
 });
+
+test('the board, a full task card and their sheets render', async () => {
+  await launchApp('sample');
+  await press('Tasks');
+  await press('Move card');
+  expect(screen.getByLabelText('Move up')).toBeOnTheScreen();
+  await press('Close');
+
+  await press('Send the portfolio, High priority');
+  expect(screen.getByText('3 of 5')).toBeOnTheScreen();
+  expect(screen.getByText('1 h focused')).toBeOnTheScreen();
+  await press(/^Friday,? 8 January/);
+  await press(/^Monday,? 11 January/);
+  await press('17:00');
+  await press(':30');
+  await press('Set 17:30');
+  await press('1 hour before');
+  await press('1 day before');
+  expect(screen.getByText(/^Sun,? 10 Jan, 17:30/)).toBeOnTheScreen();
+});

@@ -30,6 +30,11 @@ export async function pointerFor(page, kind) {
       }
       at = point;
     },
+    async swipe(from, to) {
+      await pointer.press(from);
+      await pointer.moveTo(to);
+      await pointer.release();
+    },
     release: () => (kind === 'touch' ? touch('touchEnd', []) : page.mouse.up()),
   };
   return pointer;

@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/day';
-import { shardsOf, sumOverMonths } from '../common/byMonth';
+import { findRow, shardsOf, sumOverMonths } from '../common/byMonth';
 import { memoByIdentity } from '../common/memo';
 import { matcherFor, searchable } from '../text/typedText';
 import { deadlineOrder } from './deadline';
@@ -60,11 +60,13 @@ export const openTasks = memoByIdentity((tasks: Tasks): readonly Task[] =>
   shardsOf(tasks).flatMap(openIn).sort(byPosition),
 );
 
-/** Open tasks that are late or due on the day, earliest deadline first. */
-export function tasksDueBy(tasks: Tasks, day: Day): Task[] {
-  return openTasks(tasks)
+/** Open tasks that are late or due on the day, earliest deadline first. `keptIds` count even when done. */
+export function tasksDueBy(tasks: Tasks, day: Day, keptIds: readonly string[] = []): Task[] {
+  return [...new Set([...openTasks(tasks), ...keptIds.flatMap((id) => findRow(tasks, id) ?? [])])]
     .flatMap((task) =>
-      task.deadline && task.deadline.day <= day ? { task, order: deadlineOrder(task.deadline) } : [],
+      task.deadline && task.deadline.day <= day
+        ? { task, order: [deadlineOrder(task.deadline), task.createdOn, task.title, task.id].join() }
+        : [],
     )
     .sort((a, b) => Number(a.order > b.order) - Number(a.order < b.order))
     .map(({ task }) => task);

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, memo, useState } from 'react';
+import { type ReactNode, memo, useEffect, useState } from 'react';
 import { wallClockOf } from '../../application/selectors/tasks';
 import { IconTile, Row, Rows, Section, Text, Tick } from '../../components/common';
-import { offerUndo } from '../../components/feedback/snack';
 import { tasksDueBy } from '../../domain/tasks/columns';
 import type { Task } from '../../domain/tasks/task';
 import { XP_FOR } from '../../domain/xp/ledger';
@@ -14,24 +13,34 @@ import { dueWords } from './deadlineWords';
 import { openNewTask } from './openNewTask';
 
 const ROWS_AT_A_TIME = 10;
+const NONE_TICKED: readonly string[] = [];
 
-const DueTaskRow = memo(function DueTaskRow({ task }: { task: Task }): ReactNode {
+const DueTaskRow = memo(function DueTaskRow({
+  task,
+  onTicked,
+}: {
+  task: Task;
+  onTicked: (id: string) => void;
+}): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
   const formats = useFormats();
   const { id, title, column } = task;
+  const [tickedFrom, setTickedFrom] = useState(column);
   const { due, isLate } = useSelect((state) => dueWords(task, wallClockOf(state), formats));
   const xp = t('common.xp', { xp: formats.signed(XP_FOR.task[task.priority]) });
 
-  function complete(): void {
-    send({ type: 'task/move', id, column: 'done' });
-    offerUndo(t('tasks.card.completed'), () => send({ type: 'task/move', id, column }));
+  function tick(isDone: boolean): void {
+    setTickedFrom(column);
+    onTicked(id);
+    send({ type: 'task/move', id, column: isDone ? 'done' : tickedFrom });
   }
 
   return (
     <Row
-      before={<Tick label={title} checked={false} onChange={complete} />}
+      before={<Tick label={title} checked={column === 'done'} onChange={tick} />}
       title={title}
+      titleColor={column === 'done' ? 'muted' : undefined}
       label={[title, due, xp].join(', ')}
       detail={
         <>
@@ -49,16 +58,18 @@ const DueTaskRow = memo(function DueTaskRow({ task }: { task: Task }): ReactNode
 export function DueTasks(): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
-  const due = useSelect(({ tasks, today }) => tasksDueBy(tasks, today));
+  // A task ticked here stays until Home is left, so no row jumps under the finger and a slip can be unticked.
+  const [tickedIds, setTickedIds] = useState(NONE_TICKED);
+  useEffect(() => navigation.addListener('blur', () => setTickedIds(NONE_TICKED)), [navigation]);
+  const keep = (id: string): void => setTickedIds((ids) => [...ids, id]);
+  const due = useSelect(({ tasks, today }) => tasksDueBy(tasks, today, tickedIds));
+  const openCount = due.filter(({ award }) => !award).length;
   const [shownCount, setShownCount] = useState(ROWS_AT_A_TIME);
   return (
-    <Section
-      title={t('home.due')}
-      aside={due.length > 0 ? t('tasks.count', { count: due.length }) : undefined}
-    >
+    <Section title={t('home.due')} aside={openCount > 0 ? t('tasks.count', { count: openCount }) : undefined}>
       <Rows>
         {due.slice(0, shownCount).map((task) => (
-          <DueTaskRow key={task.id} task={task} />
+          <DueTaskRow key={task.id} task={task} onTicked={keep} />
         ))}
         {due.length > shownCount && (
           <Row

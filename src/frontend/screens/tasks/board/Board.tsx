@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { BoardFilter } from '../../../domain/tasks/columns';
@@ -10,26 +9,27 @@ import { ColumnTabs } from './ColumnTabs';
 import { type BoardGeometry, PAGER_INSET } from './geometry';
 import { LiftedCard } from './LiftedCard';
 import { MoveSheet } from './MoveSheet';
-import { useBoardDrag } from './useBoardDrag';
+import type { BoardMechanics } from './useBoardDrag';
 
 interface BoardProps {
   geometry: BoardGeometry;
+  mechanics: BoardMechanics;
   filter: BoardFilter;
   /** The column in view. */
   column: Column;
   onColumnChange: (column: Column) => void;
 }
 
-export function Board({ geometry, filter: typedFilter, column, onColumnChange }: BoardProps): ReactNode {
-  const { surface, drag, finger, gesture } = useBoardDrag(geometry);
+export function Board({
+  geometry,
+  mechanics,
+  filter: typedFilter,
+  column,
+  onColumnChange,
+}: BoardProps): ReactNode {
+  const { surface, drag, finger, gesture } = mechanics;
   const filter = useDeferredValue(typedFilter);
   const [taskToMove, setTaskToMove] = useState<Task>();
-
-  useFocusEffect(
-    useCallback(() => {
-      if (surface.columnBeside(0) !== column) surface.showColumn(column, false);
-    }, [column, surface]),
-  );
 
   function chooseColumn(chosen: Column): void {
     if (geometry.showsAllColumns) onColumnChange(chosen);
@@ -54,7 +54,7 @@ export function Board({ geometry, filter: typedFilter, column, onColumnChange }:
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={16}
             onScroll={({ nativeEvent }) => onColumnChange(surface.followPager(nativeEvent.contentOffset.x))}
-            onLayout={({ nativeEvent }) => surface.placePager(nativeEvent.layout)}
+            onLayout={({ nativeEvent }) => surface.placePager(nativeEvent.layout, column)}
             style={styles.pager}
           >
             {COLUMNS.map((each) => (

@@ -70,7 +70,11 @@ export function BoardColumn({
   }
 
   return (
-    <View style={[styles.column, column === 'done' && styles.last, { width: cardWidth(geometry, column) }]}>
+    <View
+      role="group"
+      aria-label={t(`tasks.column.${column}`)}
+      style={[styles.column, column === 'done' && styles.last, { width: cardWidth(geometry, column) }]}
+    >
       <FlashList
         ref={(list) => surface.attachList(column, list)}
         data={withGap(cards, column, lift)}

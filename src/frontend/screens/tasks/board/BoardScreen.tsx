@@ -14,6 +14,7 @@ import { openNewTask } from '../openNewTask';
 import { Board } from './Board';
 import { BoardFilters } from './BoardFilters';
 import { boardGeometry } from './geometry';
+import { useBoardDrag } from './useBoardDrag';
 
 export function BoardScreen(): ReactNode {
   const navigation = useNavigation();
@@ -23,11 +24,15 @@ export function BoardScreen(): ReactNode {
   const [filter, setFilter] = useState(NO_FILTER);
   const [column, setColumn] = useState<Column>('todo');
   const geometry = boardGeometry(width);
+  const mechanics = useBoardDrag(geometry);
 
   /** The new task must be in sight on return, so the search is cleared and Done gives way to To do. */
   function addTask(): void {
     setFilter({ ...filter, query: '' });
-    if (column === 'done') setColumn('todo');
+    if (column === 'done') {
+      setColumn('todo');
+      mechanics.surface.showColumn('todo', false);
+    }
     openNewTask(navigation, send, { column, priority: filter.priority });
   }
 
@@ -36,7 +41,13 @@ export function BoardScreen(): ReactNode {
       {hasTasks ? (
         <View style={[arrange.fill, arrange.column, { maxWidth: geometry.width }]}>
           <BoardFilters filter={filter} onChange={setFilter} />
-          <Board geometry={geometry} filter={filter} column={column} onColumnChange={setColumn} />
+          <Board
+            geometry={geometry}
+            mechanics={mechanics}
+            filter={filter}
+            column={column}
+            onColumnChange={setColumn}
+          />
         </View>
       ) : (
         <Body>

@@ -37,8 +37,10 @@ export class BoardSurface {
     this.pager = pager;
   }
 
-  placePager(frame: LayoutRectangle): void {
+  /** A pager that is new or resized turns to the open column. */
+  placePager(frame: LayoutRectangle, column: Column): void {
     this.pagerFrame = frame;
+    this.showColumn(column, false);
   }
 
   /** Notes the pager's position, and returns the column in view. */
@@ -52,7 +54,9 @@ export class BoardSurface {
   }
 
   showColumn(column: Column, animated = true): void {
-    this.pager?.scrollTo({ x: COLUMNS.indexOf(column) * this.geometry.stride, animated });
+    const x = this.geometry.showsAllColumns ? 0 : COLUMNS.indexOf(column) * this.geometry.stride;
+    this.pager?.scrollTo({ x, animated });
+    if (!animated) this.pagerX = x;
   }
 
   listEdges(): { top: number; bottom: number } {
