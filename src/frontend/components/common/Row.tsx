@@ -11,6 +11,8 @@ export interface RowProps extends Partial<Omit<TouchableProps, 'children' | 'sty
   titleColor?: Tone;
   /** Text under the title. Give `label` too when it is not a plain string. */
   detail?: ReactNode;
+  /** Anything else under the text. */
+  below?: ReactNode;
   icon?: IconName;
   /** In place of `icon`. */
   leading?: ReactNode;
@@ -28,6 +30,7 @@ export function Row(props: RowProps): ReactNode {
     titleKind = 'label',
     titleColor,
     detail,
+    below,
     icon,
     leading,
     value,
@@ -50,6 +53,7 @@ export function Row(props: RowProps): ReactNode {
             {detail}
           </Text>
         ) : null}
+        {below}
       </View>
       {typeof value === 'string' ? (
         <Text kind="caption" color="muted" style={styles.value}>

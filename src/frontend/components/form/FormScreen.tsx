@@ -14,8 +14,8 @@ interface FormScreenProps extends Omit<ScreenProps, 'actions'> {
   saveButton?: Partial<ButtonProps>;
 }
 
-// The header's button, Android's button and the swipe on iOS. `popTo`, as after a delete, is not held up.
-const WAYS_BACK = ['GO_BACK', 'POP'];
+// A back button, the swipe on iOS and a tapped notification. `popTo`, as after a delete, is not held up.
+const WAYS_BACK = ['GO_BACK', 'POP', 'NAVIGATE'];
 
 /** An editor with a Save button, which asks before unsaved changes are left behind. */
 export function FormScreen({ isDirty, onSave, saveButton, children, ...screen }: FormScreenProps): ReactNode {
