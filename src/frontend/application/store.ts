@@ -40,12 +40,11 @@ export async function openStore({ repository, clock, newId }: StoreServices): Pr
 
   function caughtUp(records: Records): State {
     const stamp = stampNow();
-    const state = catchUp({ ...records, today: stamp.today, time: stamp.time }, stamp);
-    saver.enqueue(changedDocuments(records, state), 0);
-    return state;
+    return catchUp({ ...records, today: stamp.today, time: stamp.time }, stamp);
   }
 
   const { getState, setState, subscribe } = createStore<State>(() => caughtUp(stored));
+  saver.enqueue(changedDocuments(stored, getState()), 0);
 
   return {
     getState,
@@ -70,15 +69,15 @@ export async function openStore({ repository, clock, newId }: StoreServices): Pr
       return () => listeners.delete(listener);
     },
     async replaceAll(records) {
+      if (replacing) throw new Error('The data is already being replaced.');
+      const state = caughtUp(records);
       replacing = true;
       try {
-        await saver.flush();
-        await repository.replace(toDocuments(records));
+        await saver.replace(toDocuments(state));
       } finally {
         replacing = false;
       }
-      saver.discard();
-      setState(caughtUp(records), true);
+      setState(state, true);
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Month } from '../../domain/calendar/month';
 import type { ByMonth } from '../../domain/common/byMonth';
-import type { Documents } from '../../services/types/repository';
+import { type Documents, UnreadableStore } from '../../services/types/repository';
 import { NO_RECORDS, type Records } from '../state';
 
 const COLLECTIONS = Object.keys(NO_RECORDS) as (keyof Records)[];
@@ -29,11 +29,23 @@ export function changedDocuments(before: Records, after: Records): Documents {
 
 export const toDocuments = (records: Records): Documents => changedDocuments(NO_RECORDS, records);
 
+const kindOf = (value: unknown): string =>
+  value === null ? 'null' : Array.isArray(value) ? 'list' : typeof value;
+
+/** Only the outermost shape: checking every row would cost each start three times the parse. */
+function hasShapeOf(blank: unknown, isShard: boolean, value: unknown): boolean {
+  if (blank === null || blank === undefined) return true;
+  if (isByMonth(blank)) return isShard && value !== null && typeof value === 'object';
+  return !isShard && kindOf(value) === kindOf(blank);
+}
+
 export function toRecords(documents: Documents): Records {
   const whole: Record<string, unknown> = {};
   const monthly: Record<string, { byMonth: Record<string, unknown> }> = {};
   for (const [key, value] of documents) {
     const [name = key, month] = key.split('/');
+    if (!hasShapeOf(NO_RECORDS[name as keyof Records], month !== undefined, value))
+      throw new UnreadableStore('damaged', `${key} has the wrong shape.`);
     if (month === undefined) whole[name] = value;
     else (monthly[name] ??= { byMonth: {} }).byMonth[month] = value;
   }

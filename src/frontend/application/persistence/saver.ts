@@ -9,8 +9,8 @@ export interface Saver {
   enqueue(changes: Documents, delayMs: number): void;
   /** Writes what is waiting now. It never rejects: a failure shows in `status` and is retried. */
   flush(): Promise<void>;
-  /** Forgets what is waiting, once a replacement of all data has made it obsolete. */
-  discard(): void;
+  /** Swaps all documents and forgets what is waiting. If it rejects, what was waiting still is. */
+  replace(documents: Documents): Promise<void>;
 }
 
 const RETRY_MS = 3000;
@@ -60,10 +60,16 @@ export function createSaver(repository: Repository): Saver {
       if (status.getState() === 'saved') status.setState('saving');
       flushWithin(delayMs);
     },
-    discard() {
-      cancelTimer();
-      waiting = new Map();
-      status.setState('saved');
+    replace(documents) {
+      // In the queue, so that no retry can write a change to the old records over the new ones.
+      const replaced = flush().then(async () => {
+        await repository.replace(documents);
+        cancelTimer();
+        waiting = new Map();
+        status.setState('saved');
+      });
+      queue = replaced.catch(() => undefined);
+      return replaced;
     },
   };
 }

@@ -1,86 +1,72 @@
-import { type Documents, UnreadableStore } from '../../types/repository';
+import type { Documents } from '../../types/repository';
+import { type Change, readJournal, removeJournal, serialize, writeJournal } from './journal';
 import { type KeyValueStore, getAll, removeAll, setAll } from './keyValueStore';
-import { baseKey, joinParts, splitIntoParts } from './parts';
+import { groupParts, parseStored, splitIntoParts } from './parts';
 
 /** One complete copy of the person's data, under one key prefix. */
 export interface Generation {
-  readAll(): Promise<Documents>;
-  /** Journal, then documents, then the journal's removal: a kill at any point is finished at the next opening. */
+  /** Journal, then documents, then the journal's removal: a kill at any point leaves all of it or none. */
   writeJournalled(changes: Documents): Promise<void>;
   /** For a generation that nothing points to yet. */
   fill(documents: Documents): Promise<void>;
 }
 
-/** A document's JSON, or empty text to remove it. */
-type Change = [name: string, json: string];
+const JOURNAL = 'journal';
 
-const serialize = (documents: Iterable<readonly [string, unknown?]>): Change[] =>
-  Array.from(documents, ([name, value]) => [name, JSON.stringify(value) ?? '']);
+// A batch is copied whole into native memory, so ten years of records go in several.
+const DOCUMENTS_IN_A_BATCH = 64;
 
-/** A list of `[name, value]`, or `[name]` for a removal, built from the JSON already made. */
-const journalText = (changes: Change[]): string =>
-  `[${changes.map(([name, json]) => `[${JSON.stringify(name)}${json && `,${json}`}]`).join()}]`;
-
-export function parseStored(key: string, values: ReadonlyMap<string, string>): unknown {
-  try {
-    return JSON.parse(joinParts(key, values));
-  } catch {
-    throw new UnreadableStore('damaged', `${key} is not valid JSON.`);
+/** Lays a left-over journal over the documents and writes nothing, so data opens on a full disk too. */
+export async function readGeneration(
+  store: KeyValueStore,
+  prefix: string,
+  keys: readonly string[],
+): Promise<Documents> {
+  const values = await getAll(store, keys);
+  const documents = readJournal(prefix + JOURNAL, values);
+  for (const key of groupParts(keys).keys()) {
+    const name = key.slice(prefix.length);
+    if (name !== JOURNAL && !documents.has(name)) documents.set(name, parseStored(key, values));
   }
+  return new Map([...documents].filter(([, value]) => value !== undefined));
 }
 
-/** Opens the generation, first finishing a write that was cut short. */
+/** Opens the generation for writing, first finishing a write that was cut short. */
 export async function openGeneration(
   store: KeyValueStore,
   prefix: string,
-  storedKeys: readonly string[],
+  keys: readonly string[],
 ): Promise<Generation> {
-  const journalKey = `${prefix}journal`;
-  const leftJournalKeys = storedKeys.filter((key) => baseKey(key) === journalKey);
-  const keys = new Set(storedKeys.filter((key) => key.startsWith(prefix) && !leftJournalKeys.includes(key)));
+  const journalKey = prefix + JOURNAL;
+  const storedParts = groupParts(keys);
 
   async function apply(changes: Change[]): Promise<void> {
-    const entries = changes.flatMap(([name, json]) => splitIntoParts(prefix + name, json));
-    const changed = new Set(changes.map(([name]) => prefix + name));
-    const written = new Set(entries.map(([key]) => key));
-    const stale = [...keys].filter((key) => changed.has(baseKey(key)) && !written.has(key));
+    const stale: string[] = [];
+    const entries = changes.flatMap(([name, json]) => {
+      const parts = splitIntoParts(prefix + name, json);
+      const partKeys = parts.map(([key]) => key);
+      stale.push(...(storedParts.get(prefix + name) ?? []).filter((key) => !partKeys.includes(key)));
+      storedParts.set(prefix + name, partKeys);
+      return parts;
+    });
     await setAll(store, entries);
     await removeAll(store, stale);
-    for (const key of written) keys.add(key);
-    for (const key of stale) keys.delete(key);
   }
 
-  // The journal counts only while its first part exists, so that part is written last and removed first.
-  async function removeJournal(partKeys: readonly string[]): Promise<void> {
-    await removeAll(
-      store,
-      partKeys.filter((key) => key === journalKey),
-    );
-    await removeAll(
-      store,
-      partKeys.filter((key) => key !== journalKey),
-    );
-  }
-
-  const journal = await getAll(store, leftJournalKeys);
-  if (journal.get(journalKey))
-    await apply(serialize(parseStored(journalKey, journal) as [string, unknown?][]));
-  await removeJournal(leftJournalKeys);
+  const leftOver = storedParts.get(journalKey) ?? [];
+  await apply(serialize(readJournal(journalKey, await getAll(store, leftOver))));
+  await removeJournal(store, journalKey, leftOver);
 
   return {
-    async readAll() {
-      const values = await getAll(store, [...keys]);
-      const documentKeys = new Set([...keys].map(baseKey));
-      return new Map([...documentKeys].map((key) => [key.slice(prefix.length), parseStored(key, values)]));
-    },
     async writeJournalled(documents) {
       const changes = serialize(documents);
-      const parts = splitIntoParts(journalKey, journalText(changes));
-      await setAll(store, parts.slice(1));
-      await setAll(store, parts.slice(0, 1));
+      const journalParts = await writeJournal(store, journalKey, changes);
       await apply(changes);
-      await removeJournal(parts.map(([key]) => key));
+      await removeJournal(store, journalKey, journalParts);
     },
-    fill: (documents) => apply(serialize(documents)),
+    async fill(documents) {
+      const waiting = [...documents];
+      while (waiting.length > 0) await apply(serialize(new Map(waiting.splice(0, DOCUMENTS_IN_A_BATCH))));
+    },
   };
 }

@@ -1,99 +1,84 @@
-import { type Repository, UnreadableStore } from '../../types/repository';
-import { type Generation, openGeneration, parseStored } from './generation';
-import { type KeyValueStore, getAll, removeAll, setAll } from './keyValueStore';
+import type { Documents, Repository } from '../../types/repository';
+import { type Generation, openGeneration, readGeneration } from './generation';
+import { type KeyValueStore, getEachReadable } from './keyValueStore';
+import {
+  NO_GENERATION,
+  findLiveGeneration,
+  generationOf,
+  ownKeys,
+  pointTo,
+  prefixOf,
+  removeGenerations,
+} from './pointers';
 
-export const STORE_FORMAT = 1;
-
-const ROOT = 'hardwon/';
-const prefixOf = (generation: number): string => `${ROOT}${generation}/`;
-const generationOf = (key: string): number => parseInt(key.slice(ROOT.length), 10) || 0;
-
-// The highest generation with a pointer is the live one. A pointer is added, never overwritten,
-// because a kill in the middle of overwriting a key can lose it.
-const pointerOf = (generation: number): string => `${ROOT}${generation}`;
-const liveGeneration = (keys: readonly string[]): number =>
-  Math.max(0, ...keys.filter((key) => key === pointerOf(generationOf(key))).map(generationOf));
+const keysIn = (generation: number, keys: readonly string[]): string[] =>
+  keys.filter((key) => key.startsWith(prefixOf(generation)));
 
 export function createJournalledRepository(store: KeyValueStore): Repository {
   let opened: Generation | undefined;
+  /** The copy made by a replacement that was reported as failed. Its pointer may have landed all the same. */
+  let abandoned: number | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
   function inTurn<Value>(work: () => Promise<Value>): Promise<Value> {
-    const done = queue.then(work);
+    const done = queue.then(dropAbandoned).then(work);
     // After a failure storage is in an unknown state, so the next turn opens it afresh.
     queue = done.catch(() => (opened = undefined));
     return done;
   }
 
-  const ownKeys = async (): Promise<string[]> =>
-    (await store.getAllKeys()).filter((key) => key.startsWith(ROOT));
-
-  const pointTo = (generation: number): Promise<void> =>
-    setAll(store, [[pointerOf(generation), JSON.stringify({ format: STORE_FORMAT })]]);
-
-  /** A fresh install gets its pointer before any data, so data without one is always damage. */
-  async function claimedKeys(): Promise<string[]> {
-    const keys = await ownKeys();
-    if (keys.length > 0) return keys;
-    await pointTo(1);
-    return [pointerOf(1)];
-  }
-
-  async function openLive(keys: readonly string[]): Promise<Generation> {
-    const live = liveGeneration(keys);
-    const pointer = parseStored(pointerOf(live), await getAll(store, [pointerOf(live)]));
-    const format = (pointer as { format?: number } | null)?.format ?? 0;
-    if (format !== STORE_FORMAT) {
-      throw new UnreadableStore(
-        format > STORE_FORMAT ? 'newer' : 'damaged',
-        `The data has format ${format}.`,
-      );
-    }
-    return openGeneration(store, prefixOf(live), keys);
+  async function dropAbandoned(): Promise<void> {
+    if (abandoned === undefined) return;
+    const keys = (await ownKeys(store)).filter((key) => generationOf(key) === abandoned);
+    await removeGenerations(store, keys);
+    abandoned = undefined;
   }
 
   /** Leftovers only take room, and the next start tries again. */
-  const sweepAllBut = (live: number, keys: readonly string[]): Promise<void> =>
-    removeAll(
-      store,
-      keys.filter((key) => generationOf(key) !== live),
-    ).catch(() => undefined);
+  async function sweepAllBut(live: number, keys: readonly string[]): Promise<void> {
+    const others = keys.filter((key) => generationOf(key) !== live);
+    await removeGenerations(store, others).catch(() => undefined);
+  }
+
+  async function readLive(): Promise<Documents> {
+    const keys = await ownKeys(store);
+    const live = await findLiveGeneration(store, keys);
+    const documents = await readGeneration(store, prefixOf(live), keysIn(live, keys));
+    await sweepAllBut(live, keys);
+    return documents;
+  }
+
+  async function openLive(): Promise<Generation> {
+    const keys = await ownKeys(store);
+    const live = await findLiveGeneration(store, keys);
+    if (live !== NO_GENERATION) return openGeneration(store, prefixOf(live), keysIn(live, keys));
+    await pointTo(store, 1);
+    return openGeneration(store, prefixOf(1), []);
+  }
+
+  async function replaceLive(documents: Documents): Promise<void> {
+    // Data that cannot be read may be replaced too: that is how the recovery screen restores.
+    const live = await findLiveGeneration(store, await ownKeys(store)).catch(() => undefined);
+    if (live === NO_GENERATION) await pointTo(store, 1);
+    const keys = await ownKeys(store);
+    const next = keys.reduce((highest, key) => Math.max(highest, generationOf(key)), NO_GENERATION) + 1;
+    const generation = await openGeneration(store, prefixOf(next), []);
+    try {
+      await generation.fill(documents);
+      await pointTo(store, next);
+    } catch (error) {
+      abandoned = next;
+      await dropAbandoned();
+      throw error;
+    }
+    opened = generation;
+    await sweepAllBut(next, keys);
+  }
 
   return {
-    load: () =>
-      inTurn(async () => {
-        const keys = await ownKeys();
-        if (keys.length === 0) return new Map();
-        opened = await openLive(keys);
-        const documents = await opened.readAll();
-        await sweepAllBut(liveGeneration(keys), keys);
-        return documents;
-      }),
-    write: (changes) =>
-      inTurn(async () => {
-        opened ??= await openLive(await claimedKeys());
-        await opened.writeJournalled(changes);
-      }),
-    replace: (documents) =>
-      inTurn(async () => {
-        const keys = await claimedKeys();
-        const next = keys.reduce((highest, key) => Math.max(highest, generationOf(key)), 0) + 1;
-        const generation = await openGeneration(store, prefixOf(next), []);
-        try {
-          await generation.fill(documents);
-          await pointTo(next);
-        } catch (error) {
-          // On a full disk, the half-written copy would block every later write.
-          await removeAll(store, [pointerOf(next)]);
-          await removeAll(
-            store,
-            (await ownKeys()).filter((key) => generationOf(key) === next),
-          );
-          throw error;
-        }
-        opened = generation;
-        await sweepAllBut(next, keys);
-      }),
-    dump: () => inTurn(async () => Object.fromEntries(await getAll(store, await ownKeys()))),
+    load: () => inTurn(readLive),
+    write: (changes) => inTurn(async () => (opened ??= await openLive()).writeJournalled(changes)),
+    replace: (documents) => inTurn(() => replaceLive(documents)),
+    dump: () => inTurn(async () => Object.fromEntries(await getEachReadable(store, await ownKeys(store)))),
   };
 }

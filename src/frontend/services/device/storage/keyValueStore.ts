@@ -22,3 +22,10 @@ export async function getAll(store: KeyValueStore, keys: readonly string[]): Pro
   const pairs = keys.length > 0 ? await store.multiGet(keys) : [];
   return new Map(pairs.map(([key, value]) => [key, value ?? '']));
 }
+
+/** One key at a time, so that a value the phone cannot read does not take the others with it. */
+export async function getEachReadable(store: KeyValueStore, keys: readonly string[]): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  for (const key of keys) entries.push(...(await getAll(store, [key]).catch((): Entry[] => [[key, '']])));
+  return entries;
+}

@@ -1,11 +1,20 @@
+import { UnreadableStore } from '../../types/repository';
 import type { Entry } from './keyValueStore';
 
 // Android cannot read a value past about 2 MB. At 3 bytes a UTF-16 unit, a part stays under 1 MB.
 const PART_LENGTH = 300_000;
 
-export const partKey = (key: string, index: number): string => (index === 0 ? key : `${key}#${index}`);
+const partKey = (key: string, index: number): string => (index === 0 ? key : `${key}#${index}`);
 
-export const baseKey = (key: string): string => key.replace(/#\d+$/, '');
+/** The keys of each value's parts, by the value's own key. */
+export function groupParts(keys: readonly string[]): Map<string, string[]> {
+  const groups = new Map<string, string[]>();
+  for (const key of keys) {
+    const base = key.replace(/#\d+$/, '');
+    groups.set(base, [...(groups.get(base) ?? []), key]);
+  }
+  return groups;
+}
 
 /** Splits text over `key`, `key#1`, `key#2`…, never between the two halves of an emoji. */
 export function splitIntoParts(key: string, text: string): Entry[] {
@@ -19,8 +28,12 @@ export function splitIntoParts(key: string, text: string): Entry[] {
   return parts;
 }
 
-export function joinParts(key: string, values: ReadonlyMap<string, string>): string {
+export function parseStored(key: string, values: ReadonlyMap<string, string>): unknown {
   let text = '';
   for (let index = 0; values.has(partKey(key, index)); index += 1) text += values.get(partKey(key, index));
-  return text;
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new UnreadableStore('damaged', `${key} is not valid JSON.`);
+  }
 }
