@@ -1,0 +1,7 @@
+import Constants from 'expo-constants';
+import type { About } from '../types/backup';
+
+export const readAbout = (): About => ({
+  version: Constants.expoConfig?.version ?? '',
+  contact: process.env.EXPO_PUBLIC_CONTACT?.trim() || null,
+});
