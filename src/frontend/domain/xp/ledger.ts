@@ -1,7 +1,6 @@
 import type { Day } from '../calendar/day';
 import { monthOf } from '../calendar/month';
-import { type MonthlyRows, appendRow, rowsIn, sumOverMonths } from '../common/byMonth';
-import { sumOf } from '../common/lists';
+import { type MonthlyRows, appendRow, rowsIn } from '../common/byMonth';
 import { memoByIdentity } from '../common/memo';
 
 export const XP_SOURCES = ['task', 'habit', 'focus', 'challenge', 'achievement'] as const;
@@ -29,15 +28,49 @@ export const XP_FOR = {
 
 export const recordXp = (ledger: Ledger, event: XpEvent): Ledger => appendRow(ledger, event.date, event);
 
-const monthTotal = memoByIdentity((events: readonly XpEvent[]) => sumOf(events, ({ xp }) => xp));
+/** XP, and how many times each source paid. A take-back cancels the payment it reverses. */
+export type Tally = Record<'xp' | 'ticks' | 'tasks' | 'highTasks' | 'sessions', number>;
 
-const dayTotals = memoByIdentity((events: readonly XpEvent[]) => {
-  const totals = new Map<Day, number>();
-  for (const { date, xp } of events) totals.set(date, (totals.get(date) ?? 0) + xp);
-  return totals;
+const blankTally = (): Tally => ({ xp: 0, ticks: 0, tasks: 0, highTasks: 0, sessions: 0 });
+
+function sumTallies(tallies: Iterable<Tally>): Tally {
+  const sum = blankTally();
+  for (const { xp, ticks, tasks, highTasks, sessions } of tallies) {
+    sum.xp += xp;
+    sum.ticks += ticks;
+    sum.tasks += tasks;
+    sum.highTasks += highTasks;
+    sum.sessions += sessions;
+  }
+  return sum;
+}
+
+/** The one pass over a month's events. Every total is built on it. */
+export const talliesByDay = memoByIdentity((events: readonly XpEvent[]): ReadonlyMap<Day, Tally> => {
+  const days = new Map<Day, Tally>();
+  for (const { date, xp, sourceType } of events) {
+    let tally = days.get(date);
+    if (!tally) days.set(date, (tally = blankTally()));
+    tally.xp += xp;
+    if (sourceType === 'habit') tally.ticks += 1;
+    else if (sourceType === 'focus') tally.sessions += 1;
+    else if (sourceType === 'task') {
+      tally.tasks += Math.sign(xp);
+      if (Math.abs(xp) === XP_FOR.task.high) tally.highTasks += Math.sign(xp);
+    }
+  }
+  return days;
 });
 
-export const totalXp = memoByIdentity((ledger: Ledger): number => sumOverMonths(ledger, monthTotal));
+const monthTally = memoByIdentity((events: readonly XpEvent[]) => sumTallies(talliesByDay(events).values()));
 
-export const xpOn = (ledger: Ledger, day: Day): number =>
-  dayTotals(rowsIn(ledger, monthOf(day))).get(day) ?? 0;
+export const lifetimeTally = memoByIdentity((ledger: Ledger) =>
+  sumTallies(Object.values(ledger.byMonth).map(monthTally)),
+);
+
+export const tallyOn = (ledger: Ledger, day: Day): Tally =>
+  talliesByDay(rowsIn(ledger, monthOf(day))).get(day) ?? blankTally();
+
+export const totalXp = (ledger: Ledger): number => lifetimeTally(ledger).xp;
+
+export const xpOn = (ledger: Ledger, day: Day): number => tallyOn(ledger, day).xp;

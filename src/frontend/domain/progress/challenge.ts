@@ -1,0 +1,59 @@
+import { type Day, WEEKDAYS, addDays, daysFrom, weekOf, weekdayOf } from '../calendar/day';
+import { monthOf } from '../calendar/month';
+import { rowsIn } from '../common/byMonth';
+import { sumOf } from '../common/lists';
+import { memoByIdentity, memoLatest } from '../common/memo';
+import type { FocusSession } from '../focus/timer';
+import { tallyOn } from '../xp/ledger';
+import type { ProgressFacts } from './facts';
+import type { Challenge, ChallengeType } from './records';
+
+type Effort = Pick<ProgressFacts, 'xpEvents' | 'focusSessions'>;
+
+const secondsByDay = memoByIdentity((sessions: readonly FocusSession[]) => {
+  const seconds = new Map<Day, number>();
+  for (const { date, actualSec } of sessions) seconds.set(date, (seconds.get(date) ?? 0) + actualSec);
+  return seconds;
+});
+
+// Ticks and tasks are counted from the ledger, so deleting a habit or a task takes nothing away.
+const COUNTERS: Record<ChallengeType, (effort: Effort, days: readonly Day[]) => number> = {
+  habitDays: ({ xpEvents }, days) => days.filter((day) => tallyOn(xpEvents, day).ticks > 0).length,
+  tasksDone: ({ xpEvents }, days) => sumOf(days, (day) => tallyOn(xpEvents, day).tasks),
+  focusMinutes: ({ focusSessions }, days) =>
+    Math.floor(sumOf(days, (day) => secondsByDay(rowsIn(focusSessions, monthOf(day))).get(day) ?? 0) / 60),
+};
+
+export const daysOfWeek = memoLatest((weekStart: Day): readonly Day[] =>
+  daysFrom(weekStart, WEEKDAYS.length),
+);
+
+export const sundayOf = (weekStart: Day): Day => addDays(weekStart, WEEKDAYS.length - 1);
+
+/** Today is one of them. */
+export const daysLeftInWeek = (today: Day): number => WEEKDAYS.length + 1 - weekdayOf(today);
+
+export const countOnDay = (effort: Effort, type: ChallengeType, day: Day): number =>
+  COUNTERS[type](effort, [day]);
+
+export const countInWeek = (
+  effort: Effort,
+  { type, weekStart }: Pick<Challenge, 'type' | 'weekStart'>,
+): number => COUNTERS[type](effort, daysOfWeek(weekStart));
+
+export const isWon = ({ result, target }: Challenge): boolean => result !== null && result >= target;
+
+export const challengesWon = memoByIdentity((challenges: readonly Challenge[]): readonly Challenge[] =>
+  challenges.filter(isWon),
+);
+
+export function challengeOn(challenges: readonly Challenge[], day: Day): Challenge | undefined {
+  const week = weekOf(day);
+  return challenges.findLast(({ weekStart }) => weekStart === week);
+}
+
+/** Newest first. */
+export function pastChallenges({ challenges, today }: ProgressFacts): Challenge[] {
+  const week = weekOf(today);
+  return challenges.filter(({ weekStart }) => weekStart < week).reverse();
+}

@@ -1,0 +1,58 @@
+import { sumOverMonths } from '../common/byMonth';
+import { sumOf } from '../common/lists';
+import { memoByIdentity, memoLatest } from '../common/memo';
+import type { Day } from '../calendar/day';
+import type { FocusSession } from '../focus/timer';
+import type { Habit } from '../habits/habit';
+import type { HabitLogs } from '../habits/logs';
+import { standingOn } from '../habits/standing';
+import { type DailyGoal, goalOn } from '../profile/profile';
+import { type Tally, type XpEvent, lifetimeTally, talliesByDay, totalXp } from '../xp/ledger';
+import { levelAt } from '../xp/level';
+import { challengesWon } from './challenge';
+import type { ProgressFacts } from './facts';
+
+type Measure = (facts: ProgressFacts) => number;
+
+export const lifetime =
+  (figure: keyof Tally): Measure =>
+  ({ xpEvents }) =>
+    lifetimeTally(xpEvents)[figure];
+
+export const currentLevel: Measure = ({ xpEvents }) => levelAt(totalXp(xpEvents)).level;
+
+export const weeksWon: Measure = ({ challenges }) => challengesWon(challenges).length;
+
+const standingsOn = memoLatest((habits: readonly Habit[], logs: HabitLogs, day: Day) =>
+  habits.map((habit) => standingOn(habit, logs, day)),
+);
+
+/** A run that broke off short of the length is no progress towards it, so the live streak stands in. */
+export const streakTowards =
+  (length: number): Measure =>
+  ({ habits, habitLogs, today }) =>
+    Math.max(
+      0,
+      ...standingsOn(habits, habitLogs, today).map(({ best, streak }) => (best >= length ? best : streak)),
+    );
+
+const countDays = (counts: (day: Day, tally: Tally) => boolean): ((month: readonly XpEvent[]) => number) =>
+  memoByIdentity((events) => [...talliesByDay(events)].filter(([day, tally]) => counts(day, tally)).length);
+
+const goalDaysUnder = memoByIdentity((goals: readonly DailyGoal[]) =>
+  countDays((day, { xp }) => xp >= goalOn(goals, day)),
+);
+
+export const goalDays: Measure = ({ xpEvents, profile }) =>
+  sumOverMonths(xpEvents, goalDaysUnder(profile.dailyGoals));
+
+const focusDaysIn = countDays((_, { sessions }) => sessions > 0);
+
+export const focusDays: Measure = ({ xpEvents }) => sumOverMonths(xpEvents, focusDaysIn);
+
+const completedSecondsIn = memoByIdentity((sessions: readonly FocusSession[]) =>
+  sumOf(sessions, ({ completed, actualSec }) => (completed ? actualSec : 0)),
+);
+
+export const focusHours: Measure = ({ focusSessions }) =>
+  Math.floor(sumOverMonths(focusSessions, completedSecondsIn) / 3600);
