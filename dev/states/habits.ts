@@ -1,7 +1,12 @@
-import { type Day, WEEKDAYS, type Weekday } from '../../src/frontend/domain/calendar/day';
+import { type Day, WEEKDAYS, type Weekday, addDays } from '../../src/frontend/domain/calendar/day';
 import { type Month, monthOf } from '../../src/frontend/domain/calendar/month';
 import { clockTime } from '../../src/frontend/domain/calendar/wallClock';
-import { type Habit, type HabitIcon, isScheduledOn } from '../../src/frontend/domain/habits/habit';
+import {
+  type Habit,
+  type HabitIcon,
+  isScheduledOn,
+  pausedFrom,
+} from '../../src/frontend/domain/habits/habit';
 import { bitOf } from '../../src/frontend/domain/habits/logs';
 import { XP_FOR, type XpEvent } from '../../src/frontend/domain/xp/ledger';
 import { type Chapter, type Story, withXpEvents } from './story';
@@ -28,6 +33,12 @@ const habitFrom = ([name, icon, weekdays = WEEKDAYS]: HabitIdea, from: Day, stor
   createdAt: story.instant(from, '06:00'),
 });
 
+const REMINDERS: Readonly<Record<string, Partial<Habit>>> = {
+  'Read 20 pages': { reminderTime: '21:30', message: 'Twenty pages a night is two books a month.' },
+  'Evening walk': { reminderTime: '19:00' },
+  'Deep work': { reminderTime: '08:45', message: 'The hard thing first, before the inbox.' },
+};
+
 const tickEvent = (sourceId: string, date: Day, story: Story): XpEvent => {
   const createdAt = story.instant(date, clockTime(story.between(6, 21), story.between(0, 59)));
   return { sourceType: 'habit', sourceId, xp: XP_FOR.habit, date, createdAt };
@@ -37,7 +48,11 @@ export const livedHabits: Chapter = (records, story) => {
   const { today, pastDays } = story;
   const ideas =
     story.size === 'heavy' ? IDEAS.map(([name, icon]): HabitIdea => [name, icon]) : IDEAS.slice(0, 8);
-  const habits = ideas.map((idea) => habitFrom(idea, pastDays[0] ?? today, story));
+  const habits = ideas.map((idea, index): Habit => {
+    const habit = { ...habitFrom(idea, pastDays[0] ?? today, story), ...REMINDERS[idea[0]] };
+    if (story.size === 'heavy') return { ...habit, reminderTime: habit.reminderTime ?? clockTime(20, index) };
+    return habit.name === 'Practise Spanish' ? pausedFrom(habit, addDays(today, -18)) : habit;
+  });
   const byMonth: Record<Month, Record<string, number>> = {};
   const events = habits.flatMap((habit, index) => {
     const keptSince = pastDays.at(-story.between(4, 14)) ?? today;

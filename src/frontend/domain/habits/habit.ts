@@ -1,11 +1,14 @@
 import { type Day, type Weekday, weekdayOf } from '../calendar/day';
+import { daysUpTo } from '../calendar/spans';
 import type { ClockTime } from '../calendar/wallClock';
-import { sameItems } from '../common/memo';
+import { memoLatest, sameItems } from '../common/memo';
 
 export const HABIT_LIMITS = { name: 60, message: 140 } as const;
 
 /** Today and the six days before it. */
 export const EDITABLE_DAYS = 7;
+
+export const editableDays = memoLatest((today: Day): readonly Day[] => daysUpTo(today, EDITABLE_DAYS));
 
 // prettier-ignore
 export const HABIT_ICONS = [

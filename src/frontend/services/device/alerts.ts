@@ -26,12 +26,29 @@ async function createChannels(): Promise<void> {
 }
 
 export function createDeviceAlerts(): Alerts {
-  let hasChannels = false;
+  let channels: Promise<void> | undefined;
+  // A force stop on Android cancels the app's alarms, while the library goes on listing them.
+  let mayHaveLostAlarms = Platform.OS === 'android';
 
   // Android shows its prompt, and delivers, only once a channel exists.
-  async function prepareChannels(): Promise<void> {
-    if (!hasChannels) await createChannels();
-    hasChannels = true;
+  const prepareChannels = (): Promise<void> =>
+    (channels ??= createChannels().catch((error: unknown) => {
+      channels = undefined;
+      throw error;
+    }));
+
+  async function schedule(alert: PlannedAlert): Promise<void> {
+    await prepareChannels();
+    await Notifications.scheduleNotificationAsync({
+      identifier: alert.id,
+      content: { title: alert.title, body: alert.body, sound: true, data: { alert } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        // iOS drops the milliseconds, which would ring early or be refused as past.
+        date: Math.ceil(alert.at / 1000) * 1000,
+        channelId: alert.channel,
+      },
+    });
   }
 
   Notifications.setNotificationHandler({
@@ -49,22 +66,14 @@ export function createDeviceAlerts(): Alerts {
       await prepareChannels();
       return toPermission(await Notifications.requestPermissionsAsync());
     },
-    pending: async () =>
-      (await Notifications.getAllScheduledNotificationsAsync()).flatMap(
-        (request) => plannedIn(request) ?? [],
-      ),
-    async schedule(alert) {
-      await prepareChannels();
-      await Notifications.scheduleNotificationAsync({
-        identifier: alert.id,
-        content: { title: alert.title, body: alert.body, sound: true, data: { alert } },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: alert.at,
-          channelId: alert.channel,
-        },
-      });
+    async pending() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      const alerts = requests.flatMap((request) => plannedIn(request) ?? []);
+      if (mayHaveLostAlarms) await Promise.all(alerts.filter(({ at }) => at > Date.now()).map(schedule));
+      mayHaveLostAlarms = false;
+      return alerts;
     },
+    schedule,
     withdraw: (id) => Notifications.cancelScheduledNotificationAsync(id),
     onOpen(listener) {
       function open(response: Notifications.NotificationResponse | null): void {

@@ -1,5 +1,5 @@
 /** What a tap on the notification opens. */
-export type AlertTarget = { kind: 'task' | 'habit'; id: string } | { kind: 'focus' | 'home' };
+export type AlertTarget = { kind: 'task' | 'habit'; id: string } | { kind: 'focus' };
 
 export interface PlannedAlert {
   id: string;

@@ -1,9 +1,10 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
+import { type WallClock, wallMs } from '../../../domain/calendar/wallClock';
 import type { Services } from '../../../services/types';
-import type { AlertPermission, PlannedAlert } from '../../../services/types/alerts';
+import type { AlertPermission } from '../../../services/types/alerts';
 import type { State } from '../../state';
 import type { Store } from '../../store';
-import { planAlerts } from './plan';
+import { alertChanges } from './changes';
 
 export interface AlertSync {
   permission: StoreApi<AlertPermission>;
@@ -20,8 +21,8 @@ const PLAN_INPUTS: readonly (keyof State)[] = [
   'today',
 ];
 
-const sameAlert = (a: PlannedAlert, b: PlannedAlert): boolean =>
-  a.id === b.id && a.at === b.at && a.title === b.title && a.body === b.body;
+// The next change or return to the app tries again.
+const reportFailure = (error: unknown): void => console.warn('Notifications were not updated.', error);
 
 /** Keeps the phone's pending notifications equal to the plan, and asks once the plan first needs it. */
 export function syncAlerts(
@@ -29,9 +30,18 @@ export function syncAlerts(
   { alerts, clock, lifecycle }: Pick<Services, 'alerts' | 'clock' | 'lifecycle'>,
 ): AlertSync {
   const permission = createStore<AlertPermission>(() => 'askable');
+  const instants = new Map<number, number>();
   let hasAsked = false;
   let queue = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  // The clock asks the system for its zone on each call, so answers are kept while the app stays in front.
+  function instantOf(when: WallClock): number {
+    const key = wallMs(when);
+    const instant = instants.get(key) ?? clock.instantOf(when);
+    instants.set(key, instant);
+    return instant;
+  }
 
   async function isAllowed(isNeeded: boolean): Promise<boolean> {
     let answer = await alerts.permission();
@@ -44,35 +54,32 @@ export function syncAlerts(
   }
 
   async function bringInLine(): Promise<void> {
-    const plan = planAlerts(store.getState(), clock.instantOf);
-    const wanted = (await isAllowed(plan.length > 0)) ? plan : [];
     const pending = await alerts.pending();
-    const now = clock.now();
-    for (const alert of pending) {
-      // The app can settle a phase just before the system delivers its alert, which must still ring.
-      const isAboutToRing = alert.channel === 'timer' && alert.at <= now;
-      if (!isAboutToRing && !wanted.some(({ id }) => id === alert.id)) await alerts.withdraw(alert.id);
-    }
-    for (const alert of wanted) {
-      if (alert.at > now && !pending.some((each) => sameAlert(each, alert))) await alerts.schedule(alert);
-    }
+    const { stale, missing } = alertChanges(store.getState(), pending, { ...clock, instantOf });
+    const mayRing = await isAllowed(missing.length > 0);
+    // All at once, since an app that is being left may be put to sleep within seconds.
+    await Promise.all((mayRing ? stale : pending).map(({ id }) => alerts.withdraw(id).catch(reportFailure)));
+    if (mayRing) await Promise.all(missing.map((alert) => alerts.schedule(alert).catch(reportFailure)));
   }
 
   function syncNow(): void {
     clearTimeout(timer);
-    // The next change or return to the app tries again.
-    queue = queue
-      .then(bringInLine)
-      .catch((error: unknown) => console.warn('Notifications were not updated.', error));
+    queue = queue.then(bringInLine).catch(reportFailure);
   }
 
-  syncNow();
-  const stopWatchingApp = lifecycle.onChange(syncNow);
-  const stopWatchingStore = store.subscribe((after, before) => {
-    if (after.focusTimer !== before.focusTimer) return syncNow();
-    if (PLAN_INPUTS.every((input) => after[input] === before[input])) return;
+  function syncSoon(): void {
     clearTimeout(timer);
     timer = setTimeout(syncNow, SETTLE_MS);
+  }
+
+  syncSoon();
+  const stopWatchingApp = lifecycle.onChange(() => {
+    instants.clear();
+    syncNow();
+  });
+  const stopWatchingStore = store.subscribe((after, before) => {
+    if (after.focusTimer !== before.focusTimer) syncNow();
+    else if (PLAN_INPUTS.some((input) => after[input] !== before[input])) syncSoon();
   });
 
   return {

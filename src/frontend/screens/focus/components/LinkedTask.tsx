@@ -3,22 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { taskById } from '../../../application/selectors/tasks';
 import { Banner, Text, TickMark, Touchable } from '../../../components/common';
 import { offerUndo } from '../../../components/feedback/snack';
+import type { FocusTimer } from '../../../domain/focus/timer';
+import { XP_FOR } from '../../../domain/xp/ledger';
 import { useSend, useServices } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { arrange, extent } from '../../../theme';
 
-export function LinkedTask({
-  taskId,
-  offersCompletion,
-}: {
-  taskId: string | null;
-  offersCompletion: boolean;
-}): ReactNode {
+export function LinkedTask({ timer: { taskId, active, workCompleted } }: { timer: FocusTimer }): ReactNode {
   const send = useSend();
   const { vibrate } = useServices();
   const task = useSelect((state) => taskById(state, taskId));
-  if (!task) return null;
+  if (!task) {
+    return (
+      <Text color="muted" centred>
+        {active && active.phase !== 'work' ? t('focus.breakHint') : t('focus.workHint', { xp: XP_FOR.focus })}
+      </Text>
+    );
+  }
   const { id, title, award } = task;
   const next = task.checklist.find(({ done }) => !done);
 
@@ -52,7 +54,7 @@ export function LinkedTask({
           </Text>
         </Touchable>
       )}
-      {offersCompletion && !award && (
+      {workCompleted && !award && (
         <Banner
           icon="checkmark-done"
           text={t('focus.workDone')}

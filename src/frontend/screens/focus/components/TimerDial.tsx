@@ -6,6 +6,7 @@ import type { FocusTimer } from '../../../domain/focus/timer';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { phaseWords } from '../phaseWords';
 import { useTimeLeft } from '../useTimeLeft';
 import { Ring } from './Ring';
 
@@ -17,7 +18,6 @@ export function TimerDial({ timer: { active, cyclesDone } }: { timer: FocusTimer
   const size = Math.round(Math.max(220, Math.min(width * 0.76, height * 0.4, 340)));
   const phase = active?.phase ?? 'work';
   const cycle = Math.max(1, Math.min(cyclesDone + Number(phase === 'work'), cyclesBeforeLong));
-  const phaseName = t(`focus.phase.${phase}`);
 
   return (
     <Ring size={size} share={active ? left / (active.plannedSec * 1000) : 1}>
@@ -27,7 +27,7 @@ export function TimerDial({ timer: { active, cyclesDone } }: { timer: FocusTimer
         color={phase === 'work' ? 'accent' : 'good'}
         maxFontSizeMultiplier={1.3}
       >
-        {active?.countdown.status === 'paused' ? t('tasks.focus.paused', { phase: phaseName }) : phaseName}
+        {phaseWords(active)}
       </Text>
       <Text
         role="timer"

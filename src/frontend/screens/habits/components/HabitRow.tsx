@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, memo } from 'react';
-import { IconTile, Row, Tick } from '../../../components/common';
+import { Button, IconTile, Row, type RowProps, Tick } from '../../../components/common';
 import type { Habit } from '../../../domain/habits/habit';
 import { isTicked } from '../../../domain/habits/logs';
 import { standingOn } from '../../../domain/habits/standing';
@@ -8,30 +8,60 @@ import { useSend } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { LastDays } from './LastDays';
 
-export const HabitRow = memo(function HabitRow({ habit }: { habit: Habit }): ReactNode {
+function StandingRow({ habit, ...row }: { habit: Habit } & Partial<RowProps>): ReactNode {
   const navigation = useNavigation();
-  const send = useSend();
   const formats = useFormats();
-  const { id, name, icon } = habit;
-  const { day, isDone, streak, strength } = useSelect(({ habitLogs, today }) => ({
-    day: today,
-    isDone: isTicked(habitLogs, id, today),
-    ...standingOn(habit, habitLogs, today),
-  }));
+  const { streak, strength } = useSelect(({ habitLogs, today }) => standingOn(habit, habitLogs, today));
   return (
     <Row
-      before={
-        <Tick
-          label={name}
-          checked={isDone}
-          onChange={(done) => send({ type: 'habit/tick', id, day, done })}
-        />
-      }
-      title={name}
+      {...row}
+      title={habit.name}
       detail={`${t('habits.streak', { count: streak })} · ${formats.percent(strength)}`}
-      value={<IconTile name={icon} />}
-      onPress={() => navigation.navigate('HabitEditor', { id })}
+      onPress={() => navigation.navigate('HabitDetail', { id: habit.id })}
+    />
+  );
+}
+
+function TodaysTick({ habit: { id, name } }: { habit: Habit }): ReactNode {
+  const send = useSend();
+  const { day, isDone } = useSelect(({ habitLogs, today }) => ({
+    day: today,
+    isDone: isTicked(habitLogs, id, today),
+  }));
+  return (
+    <Tick label={name} checked={isDone} onChange={(done) => send({ type: 'habit/tick', id, day, done })} />
+  );
+}
+
+export const HabitRow = memo(function HabitRow({
+  habit,
+  showsLastDays,
+}: {
+  habit: Habit;
+  showsLastDays?: boolean;
+}): ReactNode {
+  return (
+    <StandingRow
+      habit={habit}
+      before={<TodaysTick habit={habit} />}
+      below={showsLastDays && <LastDays habit={habit} />}
+      value={<IconTile name={habit.icon} />}
     />
   );
 });
+
+export function PausedHabitRow({ habit }: { habit: Habit }): ReactNode {
+  const send = useSend();
+  const resume = (
+    <Button
+      small
+      look="quiet"
+      label={t('habits.pause.resumeNamed', { name: habit.name })}
+      text={t('habits.pause.resume')}
+      onPress={() => send({ type: 'habit/resume', id: habit.id })}
+    />
+  );
+  return <StandingRow habit={habit} leading={<IconTile name={habit.icon} color="muted" />} after={resume} />;
+}

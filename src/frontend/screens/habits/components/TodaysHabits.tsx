@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { habitsOfToday, tickedTodayCount } from '../../../application/selectors/habits';
 import { IconTile, Row, Rows, Section } from '../../../components/common';
-import { isScheduledOn } from '../../../domain/habits/habit';
-import { isTicked } from '../../../domain/habits/logs';
 import { XP_FOR } from '../../../domain/xp/ledger';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
@@ -31,12 +30,8 @@ function NoHabitsToday(): ReactNode {
 }
 
 export function TodaysHabits(): ReactNode {
-  const planned = useSelect(({ habits, habitLogs, today }) =>
-    habits.filter((habit) => isScheduledOn(habit, today) || isTicked(habitLogs, habit.id, today)),
-  );
-  const doneCount = useSelect(
-    ({ habits, habitLogs, today }) => habits.filter(({ id }) => isTicked(habitLogs, id, today)).length,
-  );
+  const planned = useSelect(habitsOfToday);
+  const doneCount = useSelect(tickedTodayCount);
   const aside =
     planned.length > 0 ? t('common.partOf', { part: doneCount, whole: planned.length }) : undefined;
   return (

@@ -7,6 +7,7 @@ import { toggled } from '../../../domain/common/lists';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { space } from '../../../theme';
+import { WORKING_WEEK } from '../scheduleWords';
 
 const MODES = ['everyDay', 'chosenDays'] as const;
 
@@ -21,7 +22,7 @@ export function ScheduleChoice({ value, onChange, error }: ScheduleChoiceProps):
   const [mode, setMode] = useState(MODES[value.length === WEEKDAYS.length ? 0 : 1]);
 
   function chooseMode(chosen: typeof mode): void {
-    if (chosen !== mode) onChange(chosen === 'everyDay' ? WEEKDAYS : WEEKDAYS.slice(0, 5));
+    if (chosen !== mode) onChange(chosen === 'everyDay' ? WEEKDAYS : WORKING_WEEK);
     setMode(chosen);
   }
 
@@ -47,7 +48,7 @@ export function ScheduleChoice({ value, onChange, error }: ScheduleChoiceProps):
                 text={formats.weekday(weekday, 'short')}
                 ground={value.includes(weekday) ? 'accent' : 'card'}
                 ink={value.includes(weekday) ? 'onAccent' : 'muted'}
-                onPress={() => onChange(toggled(value, weekday))}
+                onPress={() => onChange(toggled(value, weekday).sort())}
               />
             ))}
           </View>

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { BlankSlate, Figures, HeroCard, Text } from '../../../components/common';
+import { Body, Screen } from '../../../components/layout';
+import { weekOf } from '../../../domain/calendar/day';
+import { monthsOf } from '../../../domain/common/byMonth';
+import { focusEver, focusInWeek, focusOnDay } from '../../../domain/focus/statistics';
+import { XP_FOR } from '../../../domain/xp/ledger';
+import { useSelect } from '../../../hooks/useSelect';
+import { t } from '../../../i18n';
+import { useFormats } from '../../../i18n/useFormats';
+import { MinutesByDay, SessionsByWeek } from './FocusCharts';
+import { LatestSessions } from './LatestSessions';
+
+function FocusTotals(): ReactNode {
+  const formats = useFormats();
+  const { all, today } = useSelect((state) => ({ all: state.focusSessions, today: state.today }));
+  const { seconds, completedCount } = focusOnDay(all, today);
+  return (
+    <>
+      <HeroCard>
+        <Text kind="caption" color="onHero">
+          {t('focus.stats.today')}
+        </Text>
+        <Text kind="figure">{formats.timeSpent(seconds)}</Text>
+        <Text kind="caption" color="onHero">
+          {t('tasks.focus.sessions', {
+            count: completedCount,
+            xp: formats.signed(completedCount * XP_FOR.focus),
+          })}
+        </Text>
+      </HeroCard>
+      <Figures
+        figures={[
+          {
+            label: t('focus.stats.thisWeek'),
+            value: formats.timeSpent(focusInWeek(all, weekOf(today)).seconds),
+          },
+          { label: t('focus.stats.ever'), value: formats.timeSpent(focusEver(all).seconds) },
+        ]}
+      />
+    </>
+  );
+}
+
+export function FocusStatsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const hasSessions = useSelect(({ focusSessions }) => monthsOf(focusSessions).length > 0);
+  return (
+    <Screen title={t('focus.stats.title')}>
+      <Body>
+        {hasSessions ? (
+          <>
+            <FocusTotals />
+            <MinutesByDay />
+            <SessionsByWeek />
+            <LatestSessions />
+          </>
+        ) : (
+          <BlankSlate
+            icon="timer"
+            title={t('focus.stats.empty.title')}
+            body={t('focus.stats.empty.body')}
+            action={{ label: t('focus.stats.empty.action'), onPress: navigation.goBack }}
+          />
+        )}
+      </Body>
+    </Screen>
+  );
+}

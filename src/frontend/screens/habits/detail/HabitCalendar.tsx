@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { type DayFace, MonthCalendar } from '../../../components/calendar/MonthCalendar';
+import { Card, Text } from '../../../components/common';
+import { Legend } from '../../../components/common/Legend';
+import { announce } from '../../../components/feedback/snack';
+import type { Day } from '../../../domain/calendar/day';
+import { type Month, monthOf } from '../../../domain/calendar/month';
+import { EDITABLE_DAYS, editableDays, startOf } from '../../../domain/habits/habit';
+import { type HabitHistory, statusOn } from '../../../domain/habits/history';
+import { useSend } from '../../../hooks/useRuntime';
+import { t } from '../../../i18n';
+import { explain } from '../../../i18n/explain';
+import { space } from '../../../theme';
+import { DAY_FACES } from '../dayFaces';
+
+interface HabitCalendarProps {
+  history: HabitHistory;
+  month: Month;
+  onChange: (month: Month) => void;
+}
+
+export function HabitCalendar({ history, month, onChange }: HabitCalendarProps): ReactNode {
+  const send = useSend();
+  const { habit, today } = history;
+  const [earliest = today] = [startOf(habit), ...editableDays(today)].sort();
+
+  function faceOf(day: Day): DayFace {
+    const status = statusOn(history, day);
+    return { ...DAY_FACES[status], status: status === 'blank' ? undefined : t(`habits.status.${status}`) };
+  }
+
+  function toggleDay(day: Day): void {
+    const outcome = send({ type: 'habit/tick', id: habit.id, day, done: statusOn(history, day) !== 'done' });
+    if (outcome.refused) announce(explain(outcome));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <MonthCalendar
+        month={month}
+        onChange={onChange}
+        first={monthOf(earliest)}
+        last={monthOf(today)}
+        faceOf={faceOf}
+        onPressDay={toggleDay}
+      />
+      <Legend
+        keys={[
+          { name: t('habits.status.done'), color: DAY_FACES.done.edge },
+          { name: t('habits.status.missed'), color: DAY_FACES.missed.edge, mark: 'outlined' },
+          { name: t('habits.status.unscheduled'), color: DAY_FACES.unscheduled.edge },
+        ]}
+      />
+      <Text kind="caption" color="muted" centred>
+        {t('habits.detail.calendarHint', { days: EDITABLE_DAYS })}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: space.xs, paddingHorizontal: space.md } });
