@@ -2,7 +2,29 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { type Tone, arrange, gradient, motion, radius, tone } from '../../theme';
+import Svg, { Line } from 'react-native-svg';
+import { type Tone, arrange, extent, gradient, motion, radius, tone } from '../../theme';
+
+const THICK = 10;
+
+function Ghost({ width }: { width: DimensionValue }): ReactNode {
+  return (
+    <View style={[styles.fill, styles.ghost, { width }]}>
+      <Svg width="100%" height={THICK}>
+        <Line
+          x2={extent.column}
+          y1={THICK / 2}
+          y2={THICK / 2}
+          stroke={tone.gold}
+          strokeOpacity={0.62}
+          strokeWidth={THICK}
+          strokeDasharray="4 4"
+          transform="skewX(-35)"
+        />
+      </Svg>
+    </View>
+  );
+}
 
 interface ProgressBarProps {
   label: string;
@@ -29,7 +51,7 @@ export function ProgressBar({ label, value, max, ghostTo, thick, color }: Progre
       aria-valuenow={capped(value)}
       style={[styles.track, thick && styles.thick]}
     >
-      {ghostTo !== undefined && <View style={[styles.fill, styles.ghost, { width: widthOf(ghostTo) }]} />}
+      {ghostTo !== undefined && <Ghost width={widthOf(ghostTo)} />}
       <Animated.View
         style={[
           styles.fill,
@@ -54,7 +76,7 @@ export function ProgressBar({ label, value, max, ghostTo, thick, color }: Progre
 
 const styles = StyleSheet.create({
   track: { height: 6, borderRadius: radius.round, backgroundColor: tone.track },
-  thick: { height: 10 },
+  thick: { height: THICK },
   fill: { position: 'absolute', height: '100%', borderRadius: radius.round, overflow: 'hidden' },
-  ghost: { backgroundColor: tone.gold, opacity: 0.38 },
+  ghost: { backgroundColor: tone.accentSoft },
 });

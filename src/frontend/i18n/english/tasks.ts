@@ -94,7 +94,6 @@ export const tasks = {
     none: 'No focus time yet',
     noneHint: 'Each finished session earns {{xp}} XP',
     stopped: '{{time}} · stopped',
-    paused: '{{phase}} · paused',
     switch: {
       title: 'A timer is already running',
       body: 'It is running for “{{title}}”. Switching stops it and keeps the minutes so far.',

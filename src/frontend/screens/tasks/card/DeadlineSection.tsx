@@ -1,29 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { wallClockOf } from '../../../application/selectors/tasks';
-import { Banner, Chip, Chips, IconButton, Row, Rows, Section } from '../../../components/common';
+import { Chip, Chips, IconButton, Row, Rows, Section } from '../../../components/common';
 import { DaySheet, TimeSheet } from '../../../components/sheets';
 import { clockTime, hourOf } from '../../../domain/calendar/wallClock';
 import { QUICK_DAYS, dueOn, isOverdue, quickDays } from '../../../domain/tasks/deadline';
 import type { Deadline, Task } from '../../../domain/tasks/task';
-import { useAlertsDenied } from '../../../hooks/useAlertsDenied';
 import { useSend } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { SilenceWarning } from '../../reminders/SilenceWarning';
 import { distanceWords } from '../deadlineWords';
 import { ReminderRow } from './ReminderRow';
-
-function SilenceWarning(): ReactNode {
-  const isDenied = useAlertsDenied();
-  const isSwitchedOn = useSelect(({ profile }) => profile.reminders.tasks);
-  if (isSwitchedOn && !isDenied) return null;
-  return (
-    <Banner
-      icon="notifications-off-outline"
-      text={t(isDenied ? 'common.alertsDenied' : 'common.remindersOff')}
-    />
-  );
-}
 
 export function DeadlineSection({
   id,
@@ -96,7 +84,7 @@ export function DeadlineSection({
         )}
         {deadline && column !== 'done' && <ReminderRow deadline={deadline} now={now} onChange={set} />}
       </Rows>
-      {deadline?.reminder && column !== 'done' && <SilenceWarning />}
+      {deadline?.reminder && column !== 'done' && <SilenceWarning kind="tasks" />}
       {sheet === 'day' && (
         <DaySheet
           title={t('tasks.deadline.label')}

@@ -7,6 +7,7 @@ import { XP_FOR } from '../../../domain/xp/ledger';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { phaseWords } from '../../focus/phaseWords';
 import { useTimeLeft } from '../../focus/useTimeLeft';
 
 const RECENT_SESSIONS = 5;
@@ -14,8 +15,7 @@ const RECENT_SESSIONS = 5;
 function LiveCountdown({ active }: { active: ActivePhase }): ReactNode {
   const navigation = useNavigation();
   const left = useFormats().countdown(useTimeLeft(active));
-  const phase = t(`focus.phase.${active.phase}`);
-  const title = active.countdown.status === 'paused' ? t('tasks.focus.paused', { phase }) : phase;
+  const title = phaseWords(active);
   return (
     <Row
       chevron
