@@ -5,6 +5,7 @@ import { type Action, type ActionRefusal, isTyping } from './actions';
 import { changedDocuments, toDocuments, toRecords } from './persistence/documents';
 import { type Saver, createSaver } from './persistence/saver';
 import { catchUp, reduce } from './reducer';
+import { type Rewards, rewardsBetween } from './selectors/rewards';
 import type { Records, Stamp, State } from './state';
 
 /** `id` is the id of whatever the action created. */
@@ -18,6 +19,8 @@ export interface Store extends Pick<StoreApi<State>, 'getState' | 'subscribe'> {
   onAction(listener: ActionListener): () => void;
   /** Swaps every record, in storage and then on screen, or rejects and changes nothing. */
   replaceAll(records: Records): Promise<void>;
+  /** What the launch's catch-up earned, before anything could listen. */
+  earnedAtLaunch: Rewards;
   saver: Pick<Saver, 'status' | 'flush'>;
 }
 
@@ -50,6 +53,7 @@ export async function openStore({ repository, clock, newId }: StoreServices): Pr
     getState,
     subscribe,
     saver,
+    earnedAtLaunch: rewardsBetween(stored, getState()),
     send(action) {
       // A change to the old records must not be written over the new ones.
       if (replacing) return refuse('busy');
