@@ -1,0 +1,55 @@
+import type { Services } from '../../services/types';
+import { toDocuments } from '../persistence/documents';
+import { NO_RECORDS } from '../state';
+import type { Store } from '../store';
+import type { OwnRecords } from './entities';
+import { removePhotosExcept } from './photos';
+import type { SwapRecords } from './restoreBackup';
+
+/** What a restore or a deletion acts on: the running app, or a store that would not open. */
+export interface DataHolder {
+  services: Services;
+  isReadable: boolean;
+  current(): OwnRecords | undefined;
+  swap: SwapRecords;
+  eraseAll(): Promise<void>;
+}
+
+// Records go last. A deletion that is cut short then still shows as not done, and a full disk has room by then.
+async function eraseFiles({ photos, files }: Services): Promise<void> {
+  await files.clearCopies();
+  await removePhotosExcept(photos, []);
+}
+
+export const runningData = (store: Store, services: Services): DataHolder => ({
+  services,
+  isReadable: true,
+  current: () => (store.getState().profile.createdAt === null ? undefined : store.getState()),
+  swap: (records) => store.replaceAll({ ...store.getState(), ...records }),
+  async eraseAll() {
+    await eraseFiles(services);
+    await store.replaceAll(NO_RECORDS);
+  },
+});
+
+export const unreadableData = (services: Services): DataHolder => ({
+  services,
+  isReadable: false,
+  current: () => undefined,
+  swap: (records) => services.repository.replace(toDocuments({ ...NO_RECORDS, ...records })),
+  async eraseAll() {
+    await eraseFiles(services);
+    await services.repository.replace(new Map());
+  },
+});
+
+/** Offers the stored text as it is, one key a line, for repair by hand. */
+export async function shareRawData({
+  repository,
+  files,
+}: Pick<Services, 'repository' | 'files'>): Promise<void> {
+  const text = JSON.stringify(await repository.dump(), null, 2);
+  await files.share({ name: 'hardwon-raw-data.json', mimeType: 'application/json' }, async (append) =>
+    append(new TextEncoder().encode(text)),
+  );
+}
