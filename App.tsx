@@ -6,14 +6,11 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
-import { BlankSlate } from './src/frontend/components/common';
 import { iconFont } from './src/frontend/components/common/Icon';
 import { useLaunch } from './src/frontend/hooks/useLaunch';
-import { RuntimeContext } from './src/frontend/hooks/useRuntime';
-import { t } from './src/frontend/i18n';
 import { createFormats } from './src/frontend/i18n/formats';
 import { FormatsContext } from './src/frontend/i18n/useFormats';
-import { Shell } from './src/frontend/navigation/Shell';
+import { Launched } from './src/frontend/navigation/Launched';
 import type { Services } from './src/frontend/services/types';
 import { tone, typefaces } from './src/frontend/theme';
 
@@ -35,19 +32,7 @@ export function App({ services }: { services: Services }): ReactNode {
         <KeyboardProvider>
           <FormatsContext value={formats}>
             <StatusBar style="light" />
-            {isReady &&
-              ('runtime' in launch ? (
-                <RuntimeContext value={launch.runtime}>
-                  <Shell />
-                </RuntimeContext>
-              ) : (
-                <BlankSlate
-                  icon="warning-outline"
-                  title={t('common.unreadable.title')}
-                  body={t('common.unreadable.body')}
-                  action={{ label: t('common.retry'), onPress: relaunch }}
-                />
-              ))}
+            {isReady && <Launched services={services} launch={launch} relaunch={relaunch} />}
           </FormatsContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -3,7 +3,7 @@ import { startRuntime } from '../application/runtime';
 import type { Services } from '../services/types';
 import type { RuntimeWithServices } from './useRuntime';
 
-export type Launch = { runtime: RuntimeWithServices } | { failure: unknown };
+export type Launch = { runtime: RuntimeWithServices } | { failure: unknown; wasRetried: boolean };
 
 /** Opens the person's data and starts the app's effects. `launch` is undefined until that has ended. */
 export function useLaunch(services: Services): { launch: Launch | undefined; relaunch: () => void } {
@@ -13,7 +13,7 @@ export function useLaunch(services: Services): { launch: Launch | undefined; rel
   useEffect(() => {
     const starting = startRuntime(services).then(
       (runtime): Launch => ({ runtime: { ...runtime, services } }),
-      (failure: unknown): Launch => ({ failure }),
+      (failure: unknown): Launch => ({ failure, wasRetried: attempt > 0 }),
     );
     void starting.then(setLaunch);
     return () => void starting.then((ended) => 'runtime' in ended && ended.runtime.stop());

@@ -13,6 +13,7 @@ import { useSelect } from '../hooks/useSelect';
 import { t } from '../i18n';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { RewardLayer } from '../screens/progress/RewardLayer';
+import { UnsavedNotice } from '../screens/settings/UnsavedNotice';
 import { tone } from '../theme';
 import { AREAS } from './areas';
 import { openAlertTarget } from './openAlertTarget';
@@ -49,6 +50,7 @@ export function Shell(): ReactNode {
 
   return (
     <RewardLayer>
+      <UnsavedNotice />
       <NavigationContainer
         ref={navigation}
         theme={THEME}
@@ -57,7 +59,9 @@ export function Shell(): ReactNode {
       >
         <Navigator
           screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+          screenLayout={({ children, route }) => (
+            <CrashGuard isPushed={PUSHED_ROUTES.some(([name]) => name === route.name)}>{children}</CrashGuard>
+          )}
           layout={({ children, state }) => (
             <>
               {children}

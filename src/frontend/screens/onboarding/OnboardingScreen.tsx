@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, ProgressBar, Text } from '../../components/common';
+import { Button, IconButton, ProgressBar, Rows, Text } from '../../components/common';
 import { Mark } from '../../components/common/Mark';
 import { useForm } from '../../components/form/useForm';
 import { ActionBar, FormBody, Header } from '../../components/layout';
@@ -10,6 +10,8 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useSend, useServices } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
 import { arrange, space } from '../../theme';
+import { RestoreRow } from '../settings/backup/RestoreRow';
+import { useRunningData } from '../settings/backup/useRunningData';
 import { CurrencyChoice } from './components/CurrencyChoice';
 import { DailyGoalChoice } from './components/DailyGoalChoice';
 import { FocusAreaChoice } from './components/FocusAreaChoice';
@@ -19,6 +21,7 @@ const STEPS = ['areas', 'goal', 'currency'] as const;
 export function OnboardingScreen(): ReactNode {
   const send = useSend();
   const { region } = useServices();
+  const data = useRunningData();
   const [index, setIndex] = useState(0);
   const form = useForm({
     focusAreas: BLANK_PROFILE.focusAreas,
@@ -67,7 +70,12 @@ export function OnboardingScreen(): ReactNode {
           <Text color="muted">{t(`onboarding.${step}.intro`)}</Text>
         </View>
         {step === 'areas' && (
-          <FocusAreaChoice value={focusAreas} onChange={(areas) => form.set({ focusAreas: areas })} />
+          <>
+            <FocusAreaChoice value={focusAreas} onChange={(areas) => form.set({ focusAreas: areas })} />
+            <Rows>
+              <RestoreRow data={data} detail={t('settings.restore.returning')} />
+            </Rows>
+          </>
         )}
         {step === 'goal' && <DailyGoalChoice {...form.field('dailyGoal')} />}
         {step === 'currency' && (

@@ -1,0 +1,42 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Rows, Section } from '../../components/common';
+import { Body, Screen } from '../../components/layout';
+import { t } from '../../i18n';
+import { BackupAge } from './backup/BackupAge';
+import { BackupRow } from './backup/BackupRow';
+import { EraseRow } from './backup/EraseRow';
+import { RestoreRow } from './backup/RestoreRow';
+import { useRunningData } from './backup/useRunningData';
+import { AboutSection } from './components/AboutSection';
+import { GoalsSection } from './components/GoalsSection';
+import { ProfileCard } from './components/ProfileCard';
+import { RemindersSection } from './components/RemindersSection';
+
+export function PreferencesScreen(): ReactNode {
+  const navigation = useNavigation();
+  const data = useRunningData();
+  // The tabs start afresh, so that none holds on to a record that the restore took away.
+  const startAtHome = (): void => navigation.dispatch(CommonActions.reset({ routes: [{ name: 'Tabs' }] }));
+  return (
+    <Screen title={t('settings.title')}>
+      <Body>
+        <ProfileCard />
+        <GoalsSection />
+        <RemindersSection />
+        <Section title={t('settings.backup.title')}>
+          <Rows>
+            <BackupAge />
+            <BackupRow kind="full" icon="archive-outline" />
+            <BackupRow kind="records" icon="document-text-outline" />
+            <RestoreRow data={data} onRestored={startAtHome} />
+          </Rows>
+        </Section>
+        <AboutSection />
+        <Rows>
+          <EraseRow data={data} />
+        </Rows>
+      </Body>
+    </Screen>
+  );
+}
