@@ -10,7 +10,7 @@ import { t } from '../../../i18n';
 export interface CardActions {
   /** Something that needs a title was tried without one. */
   wasTitleMissed: boolean;
-  /** Enters the add line. Without a title it asks for one, and returns false. */
+  /** Enters the add line. Without a valid title it asks for one, and returns false. */
   settleTyping(): boolean;
   moveTo(column: Column): void;
   duplicate(): void;
@@ -32,7 +32,8 @@ export function useCardActions(id: string, titleInput: RefObject<TextInput | nul
   );
 
   function settleTyping(): boolean {
-    if (getState().taskDraft?.id === id) {
+    const task = taskById(getState(), id);
+    if (!task?.title || task.unaccepted?.title) {
       setWasTitleMissed(true);
       titleInput.current?.focus();
       return false;
