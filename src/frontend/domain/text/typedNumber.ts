@@ -12,8 +12,8 @@ export type NumberRefusal = Refusal<
 
 const GROUPED = /^[1-9]\d{0,2}([., ])(\d{2,3}\1)*\d{3}$/;
 const COULD_BE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
-// Arabic-Indic, Persian, Devanagari and Bengali keypads type their own digits.
-const DIGIT_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
+// Arabic-Indic, Persian, Devanagari, Bengali, Thai, Tibetan and Burmese keypads type their own digits.
+const DIGIT_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xf20, 0x1040];
 
 function plainDigit(character: string): string {
   const code = character.charCodeAt(0);
@@ -21,13 +21,16 @@ function plainDigit(character: string): string {
   return zero === undefined ? character : String(code - zero);
 }
 
-const plain = (text: string): string =>
+/** The same text in ASCII digits and marks, without the invisible characters that a paste brings along. */
+export const plainNumerals = (text: string): string =>
   text
-    .normalize('NFKC')
-    .replace(/[\u200e\u200f\u061c]/g, '')
-    .replace(/[\u0660-\u09ef]/g, plainDigit)
-    .replace(/[−–]/g, '-')
-    .replace(/\u066b/g, '.')
+    // Full-width forms only: normalising everything would read "10²" as 102.
+    .replace(/[\uff01-\uffee]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u0660-\u1049]/g, plainDigit)
+    .replace(/[\u2010-\u2014\u2212]/g, '-')
+    .replace(/[\u066b\u3002]/g, '.')
+    .replace(/\u060c/g, ',')
     .replace(/[\s'’\u066c]+/g, ' ');
 
 /** Where the decimals begin, or -1 when the last mark only groups thousands. */
@@ -36,8 +39,8 @@ function decimalMarkIndex(digits: string, decimals: number, marks: NumberMarks):
   const mark = digits.charAt(index);
   if (index < 0 || digits.indexOf(mark) !== index) return -1;
   if (!COULD_BE_THOUSANDS.test(digits)) return index;
-  if (mark === plain(marks.group)) return -1;
-  const readsAsDecimal = mark === plain(marks.decimal) && (decimals >= 3 || !digits.endsWith('0'));
+  if (mark === plainNumerals(marks.group)) return -1;
+  const readsAsDecimal = mark === plainNumerals(marks.decimal) && (decimals >= 3 || !digits.endsWith('0'));
   return readsAsDecimal
     ? index
     : refuse('ambiguousNumber', undefined, { typed: digits, whole: digits.replace(mark, '') });
@@ -45,7 +48,7 @@ function decimalMarkIndex(digits: string, decimals: number, marks: NumberMarks):
 
 /** Reads a number as people type it into whole units of 10^-decimals, with no float: "12,50" is 1250. */
 export function parseScaled(text: string, decimals: number, marks: NumberMarks): number | NumberRefusal {
-  const typed = plain(text).trim();
+  const typed = plainNumerals(text).trim();
   if (typed === '') return refuse('required');
   const digits = typed.replace(/^[-+] ?/, '');
   const markIndex = decimalMarkIndex(digits, decimals, marks);

@@ -1,0 +1,47 @@
+import { type Day, addDays } from '../calendar/day';
+import { addMonths, dayIn, monthOf } from '../calendar/month';
+import type { Money } from '../money/money';
+import type { Books, FinanceGoal } from './records';
+import { daysInRhythm } from './rhythm';
+import { savedIn } from './totals';
+
+export interface ComingContribution {
+  goal: FinanceGoal;
+  day: Day;
+  amount: Money;
+}
+
+export const stillNeeded = (books: Books, goal: FinanceGoal): Money =>
+  Math.max(0, goal.target - savedIn(books, goal));
+
+/** What one run would move now: at 980 of 1,000, a contribution of 50 moves 20. */
+export const runAmount = (books: Books, goal: FinanceGoal): Money =>
+  Math.min(goal.auto?.amount ?? 0, stillNeeded(books, goal));
+
+export function comingContributions(books: Books, lastDay: Day): ComingContribution[] {
+  return books.financeGoals.flatMap((goal) => {
+    const { auto } = goal;
+    if (!auto) return [];
+    const needed = stillNeeded(books, goal);
+    return daysInRhythm(auto.nextRun, lastDay, auto)
+      .map((day, runsBefore) => ({
+        goal,
+        day,
+        amount: Math.min(auto.amount, needed - runsBefore * auto.amount),
+      }))
+      .filter(({ amount }) => amount > 0);
+  });
+}
+
+const RUNS_IN_A_CENTURY = { weekly: 5200, monthly: 1200 };
+
+/** The day of the run that reaches the target. There is none once it is reached, or beyond a century. */
+export function expectedFinish(books: Books, goal: FinanceGoal): Day | undefined {
+  const { auto } = goal;
+  if (!auto) return undefined;
+  const laterRuns = Math.ceil(stillNeeded(books, goal) / auto.amount) - 1;
+  if (laterRuns < 0 || laterRuns > RUNS_IN_A_CENTURY[auto.frequency]) return undefined;
+  return auto.frequency === 'weekly'
+    ? addDays(auto.nextRun, 7 * laterRuns)
+    : dayIn(addMonths(monthOf(auto.nextRun), laterRuns), auto.dayOfMonth);
+}

@@ -1,0 +1,43 @@
+import type { Day } from '../calendar/day';
+import { type Refusal, refuse } from '../common/refusal';
+import { withId } from './lookup';
+import type { Books, FinanceGoal, Transaction } from './records';
+
+/** Each is an account or a goal. `toId` is empty for an income or an expense. */
+export type TransferEnds = Record<'fromId' | 'toId', string>;
+
+type StoredEnds = Pick<Transaction, 'accountId' | 'toAccountId' | 'toGoalId' | 'fromGoalId'>;
+
+export const endsOf = ({ accountId, toAccountId, toGoalId, fromGoalId }: StoredEnds): TransferEnds =>
+  fromGoalId
+    ? { fromId: fromGoalId, toId: accountId }
+    : { fromId: accountId, toId: toAccountId ?? toGoalId ?? '' };
+
+export function storedEnds(
+  { accounts, financeGoals }: Books,
+  { fromId, toId }: TransferEnds,
+): StoredEnds | Refusal<'pickDestination' | 'sameEnds' | 'goalToGoal'> {
+  const places = [...accounts, ...financeGoals];
+  if (!withId(places, fromId) || !withId(places, toId)) return refuse('pickDestination', 'toId');
+  if (fromId === toId) return refuse('sameEnds', 'toId');
+  const isToAccount = withId(accounts, toId) !== undefined;
+  if (withId(financeGoals, fromId))
+    return isToAccount ? { accountId: toId, fromGoalId: fromId } : refuse('goalToGoal', 'toId');
+  return isToAccount ? { accountId: fromId, toAccountId: toId } : { accountId: fromId, toGoalId: toId };
+}
+
+export const goalTransfer = (
+  id: string,
+  date: Day,
+  moved: StoredEnds & Pick<Transaction, 'amount'>,
+): Transaction => ({
+  id,
+  type: 'transfer',
+  category: '',
+  date,
+  note: '',
+  ...moved,
+});
+
+export const goalOf = ({ financeGoals }: Books, transfer?: StoredEnds): FinanceGoal | undefined =>
+  withId(financeGoals, transfer?.toGoalId ?? transfer?.fromGoalId);

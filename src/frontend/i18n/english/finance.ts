@@ -1,5 +1,0 @@
-export const finance = {} as const;
-
-export const financeRefusals = {} as const;
-
-export const financeAchievements = {} as const;

@@ -1,0 +1,23 @@
+export const financeRefusals = {
+  amountTooLarge: 'That is too much. The limit is {{max, number}}.',
+  amountNotPositive: 'Enter an amount above 0.',
+  amountNegative: 'Enter 0 or more.',
+  pickAccount: 'Choose an account. If you have none, add one first.',
+  pickDestination: 'Choose where the money goes.',
+  sameEnds: 'Choose two different places.',
+  goalToGoal: 'Money from a goal goes to an account.',
+  accountHoldsLess: '“{{name}}” doesn’t hold that much.',
+  goalHoldsLess: 'That would take more out of “{{name}}” than it holds.',
+  goalDeleted: '“{{name}}” was deleted and its money returned, so this transfer can’t change.',
+  cannotPostdate: 'A bill payment or a goal’s transfer can’t be dated ahead.',
+  dayHasPassed: 'Choose today or a later day.',
+  accountNotEmpty: 'Bring the balance to 0 before you close this account.',
+  billAlreadyPaid: 'That month’s bill is already paid.',
+  envelopeExists: 'You already have an envelope with this name.',
+  moneyUnassigned: 'Some income has no envelope yet. Assign it until Left to assign is 0.',
+  moneyOverassigned: 'You assigned more than your income. Take some back until Left to assign is 0.',
+  nothingToPlan: 'This month has no income to plan. Record some, or set up your payday.',
+  wouldRound:
+    '{{currency}} has fewer decimals, so some of your amounts will be rounded. Switching back will not undo that.',
+  unknownCurrency: 'That currency is not on the list.',
+} as const;
