@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { arrange } from '../../theme';
 import { useContentPadding } from './Body';
@@ -8,7 +8,7 @@ import { useContentPadding } from './Body';
 export const SHOW_NEW_ROWS = { disabled: true };
 
 /** A `Body` for long lists: only the rows in view exist. */
-export function ListBody<Item>(props: FlashListProps<Item>): ReactNode {
+export function ListBody<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
   const padding = useContentPadding();
   return (
     <View style={[arrange.fill, arrange.column]}>
