@@ -27,6 +27,8 @@ interface BarChartProps extends ChartProps {
 
 const WIDEST_BAR = 30;
 const FILLED_SHARE = 0.68;
+// A zero keeps a stub, which tells it from a gap.
+const STUB_SHARE = 0.02;
 
 export function BarChart({
   groups,
@@ -74,19 +76,12 @@ export function BarChart({
         const bars = groups.flatMap(({ values }, at) =>
           values.map((y, index) => ({
             x: at + ((index - (perGroup - 1) / 2) * (barWidth + 1)) / slot,
-            y,
+            y: Math.max(y, frame.domain.y[1] * STUB_SHARE),
             color: series[index]?.color ?? 'accent',
             isDimmed: at !== chosenIndex,
           })),
         );
-        return (
-          <BarPlot
-            frame={frame}
-            bars={bars.filter(({ y }) => y !== 0)}
-            barWidth={barWidth}
-            goalLine={goalLine}
-          />
-        );
+        return <BarPlot frame={frame} bars={bars} barWidth={barWidth} goalLine={goalLine} />;
       }}
     />
   );
