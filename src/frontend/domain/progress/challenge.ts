@@ -1,27 +1,19 @@
 import { type Day, WEEKDAYS, addDays, daysFrom, weekOf, weekdayOf } from '../calendar/day';
-import { monthOf } from '../calendar/month';
-import { rowsIn } from '../common/byMonth';
 import { sumOf } from '../common/lists';
 import { memoByIdentity, memoLatest } from '../common/memo';
-import type { FocusSession } from '../focus/timer';
+import { focusOnDay } from '../focus/statistics';
 import { tallyOn } from '../xp/ledger';
 import type { ProgressFacts } from './facts';
 import type { Challenge, ChallengeType } from './records';
 
 type Effort = Pick<ProgressFacts, 'xpEvents' | 'focusSessions'>;
 
-const secondsByDay = memoByIdentity((sessions: readonly FocusSession[]) => {
-  const seconds = new Map<Day, number>();
-  for (const { date, actualSec } of sessions) seconds.set(date, (seconds.get(date) ?? 0) + actualSec);
-  return seconds;
-});
-
 // Ticks and tasks are counted from the ledger, so deleting a habit or a task takes nothing away.
 const COUNTERS: Record<ChallengeType, (effort: Effort, days: readonly Day[]) => number> = {
   habitDays: ({ xpEvents }, days) => days.filter((day) => tallyOn(xpEvents, day).ticks > 0).length,
   tasksDone: ({ xpEvents }, days) => sumOf(days, (day) => tallyOn(xpEvents, day).tasks),
   focusMinutes: ({ focusSessions }, days) =>
-    Math.floor(sumOf(days, (day) => secondsByDay(rowsIn(focusSessions, monthOf(day))).get(day) ?? 0) / 60),
+    Math.floor(sumOf(days, (day) => focusOnDay(focusSessions, day).seconds) / 60),
 };
 
 export const daysOfWeek = memoLatest((weekStart: Day): readonly Day[] =>

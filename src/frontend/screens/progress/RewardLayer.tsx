@@ -21,7 +21,7 @@ function Celebrations({ feed }: { feed: RewardFeed }): ReactNode {
 /** Makes earning felt on every screen, without ever taking a tap. */
 export function RewardLayer({ children }: PropsWithChildren): ReactNode {
   const { store, services } = useRuntime();
-  const [feed] = useState(() => createRewardFeed(services));
+  const [feed] = useState(() => createRewardFeed(services, store.earnedAtLaunch));
   useEffect(() => store.onAction(feed.hear), [feed, store]);
   return (
     <View style={arrange.fill} onStartShouldSetResponderCapture={feed.noteTouch}>

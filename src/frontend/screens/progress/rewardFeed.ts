@@ -1,22 +1,15 @@
 import type { GestureResponderEvent } from 'react-native';
 import { type StoreApi, createStore } from 'zustand/vanilla';
-import { rewardsBetween } from '../../application/selectors/rewards';
+import { type Rewards, rewardsBetween } from '../../application/selectors/rewards';
 import type { ActionListener } from '../../application/store';
-import type { IconName } from '../../components/common';
-import { t } from '../../i18n';
 import type { Services } from '../../services/types';
+import { type Cheer, cheersAtLaunch, cheersFor } from './cheers';
 
 export interface XpGain {
   key: number;
   xp: number;
   /** Where the tap that earned it landed. */
   at?: { x: number; y: number };
-}
-
-export interface Cheer {
-  icon: IconName;
-  title: string;
-  body: string;
 }
 
 interface Showing {
@@ -34,28 +27,21 @@ export interface RewardFeed {
 
 const TAP_COUNTS_FOR_MS = 1000;
 
-export function createRewardFeed({ clock, vibrate }: Services): RewardFeed {
-  const showing = createStore<Showing>(() => ({ gain: null, cheers: [] }));
+export function createRewardFeed({ clock, vibrate }: Services, earnedAtLaunch: Rewards): RewardFeed {
+  const showing = createStore<Showing>(() => ({ gain: null, cheers: cheersAtLaunch(earnedAtLaunch) }));
   let touch = { x: 0, y: 0, time: 0 };
   let gainCount = 0;
 
   return {
     showing,
     hear(after, before) {
-      if (after.xpEvents === before.xpEvents) return;
-      const { xp, meetsGoal } = rewardsBetween(before, after);
-      const level = after.profile.highestLevel;
-      const earned: Cheer[] = [];
-      if (level > before.profile.highestLevel) {
-        earned.push({
-          icon: 'arrow-up',
-          title: t('progress.cheer.level', { level }),
-          body: t('progress.cheer.levelBody'),
-        });
-      }
-      if (meetsGoal)
-        earned.push({ icon: 'flash', title: t('progress.cheer.goal'), body: t('progress.cheer.goalBody') });
-      if (xp > 0) vibrate(earned.length > 0 ? 'success' : 'tick');
+      // Stopped focus work pays no XP, but its minutes can reach the challenge.
+      if (after.xpEvents === before.xpEvents && after.focusSessions === before.focusSessions) return;
+      const rewards = rewardsBetween(before, after);
+      const { xp } = rewards;
+      const earned = cheersFor(rewards);
+      if (earned.length > 0) vibrate('success');
+      else if (xp > 0) vibrate('tick');
 
       gainCount += 1;
       const at = clock.now() - touch.time < TAP_COUNTS_FOR_MS ? touch : undefined;

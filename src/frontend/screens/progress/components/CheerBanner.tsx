@@ -1,30 +1,37 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Appear, HeroCard, Icon, Text } from '../../../components/common';
-import { arrange, gradient, lift, radius, space } from '../../../theme';
-import type { Cheer } from '../rewardFeed';
+import { Appear, HeroCard, Text } from '../../../components/common';
+import { arrange, lift, space } from '../../../theme';
+import type { Cheer } from '../cheers';
+import { Medal } from './Medal';
+import { Sparks } from './Sparks';
 
 const SHOWN_MS = 2400;
 
 export function CheerBanner({ cheer, onDone }: { cheer: Cheer; onDone: () => void }): ReactNode {
   const { top } = useSafeAreaInsets();
+  const isStill = useReducedMotion();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(cheer.title);
+    AccessibilityInfo.announceForAccessibility(`${cheer.title}. ${cheer.body}`);
     const timer = setTimeout(onDone, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [cheer.title, onDone]);
+  }, [cheer, onDone]);
 
   return (
-    <Appear by="drop" role="status" style={[arrange.column, styles.dock, { marginTop: top }]}>
+    <Animated.View
+      role="status"
+      style={[arrange.column, styles.dock, { marginTop: top }, !isStill && animations.visit]}
+    >
       <HeroCard style={[arrange.row, styles.card, lift.floating]}>
-        <Appear by="spring">
-          <LinearGradient colors={gradient.xp} style={[arrange.centre, styles.medal, lift.glowing]}>
-            <Icon name={cheer.icon} size={24} color="onAccent" />
-          </LinearGradient>
-        </Appear>
+        <View>
+          <Sparks />
+          <Appear by="spring">
+            <Medal icon={cheer.icon} size={48} />
+          </Appear>
+        </View>
         <View style={arrange.fill}>
           <Text kind="heading">{cheer.title}</Text>
           <Text kind="caption" color="onHero">
@@ -32,12 +39,23 @@ export function CheerBanner({ cheer, onDone }: { cheer: Cheer; onDone: () => voi
           </Text>
         </View>
       </HeroCard>
-    </Appear>
+    </Animated.View>
   );
 }
 
+const AWAY = { opacity: 0, transform: [{ translateY: -28 }] };
+const IN_PLACE = { opacity: 1, transform: [{ translateY: 0 }] };
+
+const animations = css.create({
+  visit: {
+    animationName: css.keyframes({ from: AWAY, '9%': IN_PLACE, '93%': IN_PLACE, to: AWAY }),
+    animationDuration: SHOWN_MS,
+    animationTimingFunction: 'ease-out',
+    animationFillMode: 'forwards',
+  },
+});
+
 const styles = StyleSheet.create({
   dock: { paddingHorizontal: space.md, paddingTop: space.xs },
-  card: { gap: space.md, padding: space.md },
-  medal: { width: 44, height: 44, borderRadius: radius.round },
+  card: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

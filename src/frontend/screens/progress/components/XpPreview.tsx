@@ -1,23 +1,27 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { previewCompletion } from '../../../application/selectors/completionPreview';
 import { levelOf, todaysGoal, todaysXp } from '../../../application/selectors/rewards';
-import { HeroCard, Icon, type IconName, ProgressBar, Text } from '../../../components/common';
+import { Divider, HeroCard, Icon, type IconName, ProgressBar, Text } from '../../../components/common';
+import type { Achievement } from '../../../domain/progress/catalogue';
+import { ACHIEVEMENT_REWARD } from '../../../domain/progress/respect';
 import type { Award } from '../../../domain/tasks/task';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, space } from '../../../theme';
+import { partOf } from '../words';
+import { Medal } from './Medal';
 
-interface XpCardProps {
+interface XpCardProps extends PropsWithChildren {
   xp: number;
   isEarned?: boolean;
   badge?: { icon: IconName; text: string };
   caption: string;
 }
 
-function XpCard({ xp, isEarned, badge, caption }: XpCardProps): ReactNode {
+function XpCard({ xp, isEarned, badge, caption, children }: XpCardProps): ReactNode {
   const formats = useFormats();
   const { level, into, needed } = useSelect(levelOf);
   return (
@@ -34,6 +38,7 @@ function XpCard({ xp, isEarned, badge, caption }: XpCardProps): ReactNode {
         </View>
       </View>
       <ProgressBar
+        key={level}
         thick
         label={t('progress.preview.bar')}
         value={into}
@@ -43,19 +48,42 @@ function XpCard({ xp, isEarned, badge, caption }: XpCardProps): ReactNode {
       <Text kind="caption" color="onHero">
         {caption}
       </Text>
+      {children}
     </HeroCard>
+  );
+}
+
+function UnlockLine({ achievement: { code, icon } }: { achievement: Achievement }): ReactNode {
+  return (
+    <View accessible style={arrange.row}>
+      <Medal icon={icon} size={36} />
+      <View style={arrange.fill}>
+        <Text kind="label">{t('progress.preview.unlocks', { name: t(`achievements.${code}.name`) })}</Text>
+        <Text kind="caption" color="onHero">
+          {t('progress.preview.unlockShare', ACHIEVEMENT_REWARD)}
+        </Text>
+      </View>
+    </View>
   );
 }
 
 /** Exactly what completing the task would do. */
 export function XpPreview({ taskId }: { taskId: string }): ReactNode {
   const formats = useFormats();
-  const { xp, levelReached, meetsGoal } = useSelect((state) => previewCompletion(state, taskId));
+  const { xp, levelReached, meetsGoal, challengeStep, unlocked } = useSelect((state) =>
+    previewCompletion(state, taskId),
+  );
   const earnedToday = useSelect(todaysXp);
   const goal = useSelect(todaysGoal);
-  const caption = meetsGoal
+  const goalWords = meetsGoal
     ? t('progress.preview.meetsGoal')
     : t('progress.preview.towardsGoal', { xp: formats.number(earnedToday + xp), goal: formats.number(goal) });
+  const caption = challengeStep
+    ? t('progress.preview.challenge', {
+        goal: goalWords,
+        step: partOf(challengeStep.count, challengeStep.target, formats),
+      })
+    : goalWords;
   const badge =
     levelReached === null
       ? undefined
@@ -63,7 +91,14 @@ export function XpPreview({ taskId }: { taskId: string }): ReactNode {
           icon: 'arrow-up-circle',
           text: t('progress.preview.reachesLevel', { level: levelReached }),
         } as const);
-  return <XpCard xp={xp} badge={badge} caption={caption} />;
+  return (
+    <XpCard xp={xp} badge={badge} caption={caption}>
+      {unlocked.length > 0 && <Divider />}
+      {unlocked.map((achievement) => (
+        <UnlockLine key={achievement.code} achievement={achievement} />
+      ))}
+    </XpCard>
+  );
 }
 
 export function XpEarned({ award }: { award: Award }): ReactNode {

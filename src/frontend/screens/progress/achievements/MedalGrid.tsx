@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { unlockedCount } from '../../../application/selectors/achievements';
+import { Section, Text, Touchable, cardLook } from '../../../components/common';
+import type { Achievement } from '../../../domain/progress/catalogue';
+import { useSelect } from '../../../hooks/useSelect';
+import { useFormats } from '../../../i18n/useFormats';
+import { extent, space, tone } from '../../../theme';
+import { Medal } from '../components/Medal';
+import { partOf } from '../words';
+import { type OpenAchievement, useAchievement } from './useAchievement';
+
+function MedalTile({
+  achievement,
+  onOpen,
+}: {
+  achievement: Achievement;
+  onOpen: OpenAchievement;
+}): ReactNode {
+  const { name, share, isUnlocked, brief, status } = useAchievement(achievement);
+  return (
+    <Touchable
+      label={`${name}. ${status}`}
+      onPress={() => onOpen(achievement)}
+      style={[cardLook.surface, styles.tile, isUnlocked && styles.unlocked]}
+    >
+      <Medal icon={achievement.icon} size={60} share={share} />
+      <View>
+        <Text kind="chip" centred color={isUnlocked ? 'text' : 'muted'}>
+          {name}
+        </Text>
+        <Text kind="tiny" centred color={isUnlocked ? 'accent' : 'muted'}>
+          {brief}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface MedalGridProps {
+  title: string;
+  achievements: readonly Achievement[];
+  onOpen: OpenAchievement;
+}
+
+export function MedalGrid({ title, achievements, onOpen }: MedalGridProps): ReactNode {
+  const formats = useFormats();
+  const { width, fontScale } = useWindowDimensions();
+  const unlocked = useSelect((state) => unlockedCount(state, achievements));
+  const room = Math.min(width, extent.column) / fontScale;
+  const columns = room < extent.narrow ? 2 : room < extent.column ? 3 : 6;
+  return (
+    <Section title={title} aside={partOf(unlocked, achievements.length, formats)}>
+      <View style={styles.grid}>
+        {achievements.map((achievement) => (
+          // Rounded down, so that a row of thirds can never add up to more than the row.
+          <View
+            key={achievement.code}
+            style={[styles.slot, { width: `${Math.floor(1e4 / columns) / 100}%` }]}
+          >
+            <MedalTile achievement={achievement} onOpen={onOpen} />
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  slot: { padding: space.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+  },
+  unlocked: { backgroundColor: tone.raised, borderColor: tone.heroEdge },
+});
