@@ -1,4 +1,5 @@
 import { WEEKDAYS, addDays, weekOf } from '../calendar/day';
+import { mondaysUpTo } from '../calendar/spans';
 import { sumOf } from '../common/lists';
 import type { FocusArea } from '../profile/profile';
 import { countInWeek, daysLeftInWeek, pastChallenges } from './challenge';
@@ -17,7 +18,7 @@ const SIZES: Record<ChallengeType, { first: number; least: number; most: number;
   focusMinutes: { first: 100, least: 50, most: 1500, step: 25 },
 };
 
-const WEEKS_BACK = [1, 2, 3, 4];
+const RECENT_WEEKS = 4;
 const STRETCH_PERCENT = 110;
 
 function nextType(facts: ProgressFacts): ChallengeType {
@@ -30,9 +31,9 @@ function nextType(facts: ProgressFacts): ChallengeType {
 /** A tenth over the average of the recent weeks that had any: weeks of 8, 0 and 12 tasks ask for 11. */
 function wholeWeekTarget(facts: ProgressFacts, type: ChallengeType): number {
   const { first, least, most } = SIZES[type];
-  const counts = WEEKS_BACK.map((weeks) =>
-    countInWeek(facts, { type, weekStart: addDays(weekOf(facts.today), -weeks * WEEKDAYS.length) }),
-  ).filter((count) => count > 0);
+  const counts = mondaysUpTo(addDays(weekOf(facts.today), -1), RECENT_WEEKS)
+    .map((weekStart) => countInWeek(facts, { type, weekStart }))
+    .filter((count) => count > 0);
   if (counts.length === 0) return first;
   const stretched = Math.ceil(sumOf(counts, (count) => count * STRETCH_PERCENT) / (counts.length * 100));
   return Math.min(most, Math.max(least, stretched));

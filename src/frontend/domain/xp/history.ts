@@ -1,5 +1,6 @@
-import { type Day, addDays, daysFrom } from '../calendar/day';
+import type { Day } from '../calendar/day';
 import { monthOf } from '../calendar/month';
+import { daysUpTo } from '../calendar/spans';
 import { rowsIn, shardsOf } from '../common/byMonth';
 import { sumOf } from '../common/lists';
 import { memoByIdentity } from '../common/memo';
@@ -49,7 +50,7 @@ export function recentXp(
   today: Day,
   dayCount: number,
 ): RecentXp {
-  const span = daysFrom(addDays(today, 1 - dayCount), dayCount);
+  const span = daysUpTo(today, dayCount);
   const days = span.map((day) => ({ day, xp: xpOn(ledger, day), goal: goalOn(goals, day) }));
   const events = span.flatMap((day) => eventsByDay(rowsIn(ledger, monthOf(day)))[day] ?? []);
   const sources = XP_SOURCES.map((source) => ({
