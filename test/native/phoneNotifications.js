@@ -12,8 +12,9 @@ module.exports = {
   getPermissionsAsync: jest.fn(async () => granted),
   requestPermissionsAsync: jest.fn(async () => granted),
   getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
-  scheduleNotificationAsync: async (request) =>
-    void scheduled.set(request.identifier, JSON.parse(JSON.stringify(request))),
+  scheduleNotificationAsync: jest.fn(
+    async (request) => void scheduled.set(request.identifier, JSON.parse(JSON.stringify(request))),
+  ),
   cancelScheduledNotificationAsync: async (identifier) => void scheduled.delete(identifier),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),

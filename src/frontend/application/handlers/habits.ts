@@ -38,7 +38,7 @@ function addTick(state: State, habit: Habit, day: Day, { now }: Stamp): State {
 /** The day the habit was made, or its first tick if that is earlier. */
 function trueStart(habit: Habit, logs: HabitLogs, { now, today, time }: Stamp): Day {
   const age = Math.floor(now / MS_IN_MINUTE) - Math.floor(habit.createdAt / MS_IN_MINUTE);
-  const madeOn = addMinutes({ day: today, time }, -age).day;
+  const madeOn = addMinutes({ day: today, time }, -Math.max(0, age)).day;
   const start = startOf(habit);
   if (madeOn <= start) return start;
   return daysFrom(start, daysBetween(start, madeOn)).find((day) => isTicked(logs, habit.id, day)) ?? madeOn;

@@ -14,8 +14,7 @@ export const focus = {
   resume: 'Resume',
   skip: 'Skip',
   stop: 'Stop',
-  workDone: 'Session complete. Is the task finished?',
-  completeTask: 'Complete task',
+  completeTask: 'Complete task · +{{xp}} XP',
   task: {
     title: 'What are you working on?',
     choose: 'Choose a task',

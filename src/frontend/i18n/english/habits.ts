@@ -73,7 +73,10 @@ export const habits = {
     confirm: 'Delete habit',
     pause: 'Pause instead',
   },
+  // They go round by the date, so with seven a weekly habit would always get the same one.
   nudges: [
+    'Start with two minutes. The rest tends to follow.',
+    'Tomorrow you will be glad of today.',
     'A few minutes now, and today counts.',
     'You don’t have to feel like it. Just begin.',
     'Small and done beats big and planned.',

@@ -6,5 +6,5 @@ export const DAY_FACES: Readonly<Record<DayStatus, Required<CellFace>>> = {
   missed: { ground: 'clear', ink: 'bad', edge: 'bad' },
   open: { ground: 'accentSoft', ink: 'onAccentSoft', edge: 'accent' },
   unscheduled: { ground: 'control', ink: 'muted', edge: 'control' },
-  blank: { ground: 'clear', ink: 'muted', edge: 'clear' },
+  blank: { ground: 'clear', ink: 'muted', edge: 'track' },
 };

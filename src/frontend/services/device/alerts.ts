@@ -21,6 +21,7 @@ async function createChannels(): Promise<void> {
     await Notifications.setNotificationChannelAsync(channel, {
       name: t(`common.channels.${channel}`),
       importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
     });
   }
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { taskById } from '../../../application/selectors/tasks';
-import { Banner, Text, TickMark, Touchable } from '../../../components/common';
+import { Button, Text, TickMark, Touchable } from '../../../components/common';
 import { offerUndo } from '../../../components/feedback/snack';
 import type { FocusTimer } from '../../../domain/focus/timer';
 import { XP_FOR } from '../../../domain/xp/ledger';
@@ -32,7 +32,7 @@ export function LinkedTask({ timer: { taskId, active, workCompleted } }: { timer
 
   return (
     <View style={arrange.tightStack}>
-      <Text kind="heading" centred>
+      <Text kind="heading" centred numberOfLines={3}>
         {title}
       </Text>
       {award && (
@@ -49,20 +49,18 @@ export function LinkedTask({ timer: { taskId, active, workCompleted } }: { timer
           style={[arrange.row, styles.next]}
         >
           <TickMark shape="square" checked={false} />
-          <Text color="muted" numberOfLines={3} style={arrange.shrink}>
+          <Text color="muted" numberOfLines={2} style={arrange.shrink}>
             {next.text}
           </Text>
         </Touchable>
       )}
       {workCompleted && !award && (
-        <Banner
+        <Button
+          small
           icon="checkmark-done"
-          text={t('focus.workDone')}
-          action={{
-            look: 'primary',
-            label: t('focus.completeTask'),
-            onPress: () => send({ type: 'task/move', id, column: 'done' }),
-          }}
+          label={t('focus.completeTask', { xp: XP_FOR.task[task.priority] })}
+          onPress={() => send({ type: 'task/move', id, column: 'done' })}
+          style={styles.complete}
         />
       )}
     </View>
@@ -70,5 +68,6 @@ export function LinkedTask({ timer: { taskId, active, workCompleted } }: { timer
 }
 
 const styles = StyleSheet.create({
+  complete: { alignSelf: 'center' },
   next: { alignSelf: 'center', maxWidth: '100%', minHeight: extent.touch, marginTop: -6 },
 });

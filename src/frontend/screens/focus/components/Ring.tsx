@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
-import { arrange, gradient, space, tone } from '../../../theme';
+import { arrange, space, tone } from '../../../theme';
 
 const STROKE = 14;
 
@@ -9,8 +9,13 @@ const STROKE = 14;
 export function Ring({
   size,
   share,
+  colors,
   children,
-}: PropsWithChildren<{ size: number; share: number }>): ReactNode {
+}: PropsWithChildren<{
+  size: number;
+  share: number;
+  colors: readonly [top: string, bottom: string];
+}>): ReactNode {
   const centre = size / 2;
   const circle = { cx: centre, cy: centre, r: centre - STROKE / 2, strokeWidth: STROKE, fill: 'none' };
   const length = 2 * Math.PI * circle.r;
@@ -20,8 +25,8 @@ export function Ring({
         <Svg width={size} height={size}>
           <Defs>
             <LinearGradient id="ring" x1="1" y1="0" x2="0" y2="0">
-              <Stop offset="0" stopColor={gradient.xp[0]} />
-              <Stop offset="1" stopColor={gradient.xp[1]} />
+              <Stop offset="0" stopColor={colors[0]} />
+              <Stop offset="1" stopColor={colors[1]} />
             </LinearGradient>
           </Defs>
           <Circle {...circle} stroke={tone.hairline} />

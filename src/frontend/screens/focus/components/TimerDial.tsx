@@ -6,9 +6,12 @@ import type { FocusTimer } from '../../../domain/focus/timer';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { gradient, tone } from '../../../theme';
 import { phaseWords } from '../phaseWords';
 import { useTimeLeft } from '../useTimeLeft';
 import { Ring } from './Ring';
+
+const RESTING = [tone.low, tone.good] as const;
 
 export function TimerDial({ timer: { active, cyclesDone } }: { timer: FocusTimer }): ReactNode {
   const formats = useFormats();
@@ -20,7 +23,11 @@ export function TimerDial({ timer: { active, cyclesDone } }: { timer: FocusTimer
   const cycle = Math.max(1, Math.min(cyclesDone + Number(phase === 'work'), cyclesBeforeLong));
 
   return (
-    <Ring size={size} share={active ? left / (active.plannedSec * 1000) : 1}>
+    <Ring
+      size={size}
+      share={active ? left / (active.plannedSec * 1000) : 1}
+      colors={phase === 'work' ? gradient.xp : RESTING}
+    >
       <Text
         aria-live="polite"
         kind="label"

@@ -27,7 +27,7 @@ function CountingPill({ active }: { active: ActivePhase }): ReactNode {
       <Text kind="button" tabular>
         {left}
       </Text>
-      <Text kind="caption" color="muted" numberOfLines={1} style={arrange.shrink}>
+      <Text kind="caption" color="onAccentSoft" numberOfLines={1} style={arrange.shrink}>
         {phase}
       </Text>
     </Touchable>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     paddingRight: space.lg,
     borderRadius: radius.round,
     borderWidth: 1,
-    borderColor: tone.heroEdge,
-    backgroundColor: tone.raised,
+    borderColor: tone.accent,
+    backgroundColor: tone.accentSoft,
   },
 });

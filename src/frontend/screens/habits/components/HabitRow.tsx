@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, memo } from 'react';
-import { Button, IconTile, Row, type RowProps, Tick } from '../../../components/common';
+import { IconButton, IconTile, Row, type RowProps, Tick } from '../../../components/common';
 import type { Habit } from '../../../domain/habits/habit';
 import { isTicked } from '../../../domain/habits/logs';
 import { standingOn } from '../../../domain/habits/standing';
@@ -8,6 +8,7 @@ import { useSend } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { space } from '../../../theme';
 import { LastDays } from './LastDays';
 
 function StandingRow({ habit, ...row }: { habit: Habit } & Partial<RowProps>): ReactNode {
@@ -55,13 +56,17 @@ export const HabitRow = memo(function HabitRow({
 export function PausedHabitRow({ habit }: { habit: Habit }): ReactNode {
   const send = useSend();
   const resume = (
-    <Button
-      small
-      look="quiet"
+    <IconButton
+      look="raised"
+      icon="play"
+      size={18}
+      color="accent"
+      style={styles.resume}
       label={t('habits.pause.resumeNamed', { name: habit.name })}
-      text={t('habits.pause.resume')}
       onPress={() => send({ type: 'habit/resume', id: habit.id })}
     />
   );
   return <StandingRow habit={habit} leading={<IconTile name={habit.icon} color="muted" />} after={resume} />;
 }
+
+const styles = StyleSheet.create({ resume: { marginRight: space.sm } });

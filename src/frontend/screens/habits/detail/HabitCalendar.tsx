@@ -27,7 +27,9 @@ export function HabitCalendar({ history, month, onChange }: HabitCalendarProps):
 
   function faceOf(day: Day): DayFace {
     const status = statusOn(history, day);
-    return { ...DAY_FACES[status], status: status === 'blank' ? undefined : t(`habits.status.${status}`) };
+    if (status !== 'blank') return { ...DAY_FACES[status], status: t(`habits.status.${status}`) };
+    // A blank day has an outline only while it can be filled in.
+    return editableDays(today).includes(day) ? DAY_FACES.blank : { ink: DAY_FACES.blank.ink };
   }
 
   function toggleDay(day: Day): void {
