@@ -75,7 +75,7 @@ export function ProgressBar({ label, value, max, ghostTo, thick, color }: Progre
 }
 
 const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: radius.round, backgroundColor: tone.track },
+  track: { height: 6, borderRadius: radius.round, backgroundColor: tone.track, overflow: 'hidden' },
   thick: { height: THICK },
   fill: { position: 'absolute', height: '100%', borderRadius: radius.round, overflow: 'hidden' },
   ghost: { backgroundColor: tone.accentSoft },
