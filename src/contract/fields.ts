@@ -29,8 +29,8 @@ export const nicknameKey = (nickname: string): string =>
     .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .trim()
-    .toUpperCase()
-    .toLowerCase();
+    .toLowerCase()
+    .toUpperCase();
 
 const BREAKS_THE_LINE = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]/u;
 

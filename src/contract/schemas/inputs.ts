@@ -38,4 +38,5 @@ export const writtenText = (max: number): z.ZodString =>
     .refine(isStorable, 'The text holds a character that cannot be saved.')
     .trim();
 
-export const dateInput = z.iso.date('A date looks like 2027-01-31.');
+/** Years start at 1000, which keeps out the year 0 that PostgreSQL lacks. */
+export const dateInput = z.iso.date('A date looks like 2027-01-31.').regex(/^[1-9]/);
