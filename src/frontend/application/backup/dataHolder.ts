@@ -1,4 +1,5 @@
 import type { Services } from '../../services/types';
+import { dropToken, forgetCommunity } from '../community/forgetCommunity';
 import { toDocuments } from '../persistence/documents';
 import { NO_RECORDS } from '../state';
 import type { Store } from '../store';
@@ -27,6 +28,7 @@ export const runningData = (store: Store, services: Services): DataHolder => ({
   current: () => (store.getState().profile.createdAt === null ? undefined : store.getState()),
   swap: (records) => store.replaceAll({ ...store.getState(), ...records }),
   async eraseAll() {
+    await forgetCommunity(store, services);
     await eraseFiles(services);
     await store.replaceAll(NO_RECORDS);
   },
@@ -38,6 +40,7 @@ export const unreadableData = (services: Services): DataHolder => ({
   current: () => undefined,
   swap: (records) => services.repository.replace(toDocuments({ ...NO_RECORDS, ...records })),
   async eraseAll() {
+    await dropToken(services);
     await eraseFiles(services);
     await services.repository.replace(new Map());
   },

@@ -47,20 +47,20 @@ export const settings = {
     age_zero: 'today',
     making: 'Making your file',
     makingAbout: 'You choose where it goes next. Anyone who has the file can read it.',
-    made: 'Backup file made',
+    made: 'Backup made',
     notKept: 'I didn’t save it',
     failed: 'The file was not made',
     failedAbout: 'Your data is untouched. The phone may be out of space: free some and try again.',
   },
   restore: {
     name: 'Restore from a backup',
-    about: 'See what a file holds before it replaces anything',
+    about: 'Shows what a file holds, then asks',
     returning: 'Used Hardwon before? Carry on from your file',
     checking: 'Checking the file',
     checkingAbout: 'Nothing changes until you say so.',
     ask: 'Restore this backup?',
-    made: { full: 'Full backup from {{day}}, {{time}}.', records: 'Export from {{day}}, {{time}}.' },
-    replaces: 'It replaces all records and settings on this phone. Your Community sign-in and posts stay.',
+    made: { full: 'Full backup from {{day}}, {{time}}', records: 'Export from {{day}}, {{time}}' },
+    replaces: 'It replaces all your records and settings. Your Community sign-in and posts stay.',
     replacesUnreadable: 'It replaces the data that could not be opened, so save that first if you want it.',
     inFile: 'In the file',
     onPhone: 'Here now',
@@ -129,7 +129,7 @@ export const settings = {
     },
     system: {
       title: 'In your phone’s own backup',
-      body: 'If iCloud Backup or Android’s backup is on, it copies all your records and settings, with your nickname, the saved feed and any unsent post. On an iPhone it copies your progress photos too. Android leaves the photos out, and skips Hardwon altogether once the records pass 25 MB. Your Community sign-in never moves to another phone.',
+      body: 'If iCloud Backup or Android’s backup is on, it copies all your records and settings, with your Community nickname and e-mail address, the saved feed and any unsent post. Your sign-in never moves to another phone.\n\nAn iPhone copies your progress photos too. Android leaves them out, and its cloud backup skips Hardwon once the records pass 25 MB.',
     },
     files: {
       title: 'In the files you make',
@@ -140,7 +140,7 @@ export const settings = {
   recovery: {
     damaged: {
       title: 'Your data could not be opened',
-      body: 'Nothing has been changed or overwritten. Try again first, and save the raw data before anything else.',
+      body: 'Nothing has been changed or overwritten. If trying again doesn’t help, save the raw data before you restore or delete.',
     },
     newer: {
       title: 'Hardwon needs an update',

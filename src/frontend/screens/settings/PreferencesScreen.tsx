@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Rows, Section } from '../../components/common';
 import { Body, Screen } from '../../components/layout';
 import { t } from '../../i18n';
+import { AccountSettings } from '../community/AccountSettings';
 import { BackupAge } from './backup/BackupAge';
 import { BackupRow } from './backup/BackupRow';
 import { EraseRow } from './backup/EraseRow';
@@ -32,6 +33,7 @@ export function PreferencesScreen(): ReactNode {
             <RestoreRow data={data} onRestored={startAtHome} />
           </Rows>
         </Section>
+        <AccountSettings />
         <AboutSection />
         <Rows>
           <EraseRow data={data} />

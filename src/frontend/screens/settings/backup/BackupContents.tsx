@@ -88,4 +88,4 @@ export function BackupContents({
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 4 }, count: { flex: 3, textAlign: 'right' } });
+const styles = StyleSheet.create({ name: { flex: 5 }, count: { flex: 3, textAlign: 'right' } });

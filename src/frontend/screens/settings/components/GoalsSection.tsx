@@ -6,6 +6,7 @@ import { useSend } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { CurrencySetting } from '../../finance/CurrencySetting';
 import { FocusAreaChoice } from '../../onboarding/components/FocusAreaChoice';
 import { DailyGoalSheet } from './DailyGoalSheet';
 
@@ -43,6 +44,7 @@ export function GoalsSection(): ReactNode {
           chevron
           onPress={() => setSheet('areas')}
         />
+        <CurrencySetting />
         <Row
           icon="scale-outline"
           title={t('settings.goals.units')}

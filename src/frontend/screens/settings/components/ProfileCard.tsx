@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { levelOf } from '../../../application/selectors/rewards';
-import { HeroCard, Text } from '../../../components/common';
+import { Divider, HeroCard, Text } from '../../../components/common';
 import { Mark } from '../../../components/common/Mark';
 import { respectOf } from '../../../domain/progress/respect';
 import { totalXp } from '../../../domain/xp/ledger';
@@ -9,15 +9,16 @@ import { useServices } from '../../../hooks/useRuntime';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
-import { arrange, radius, space, tone } from '../../../theme';
+import { arrange, extent, radius, space, tone } from '../../../theme';
 
 const FIGURES = ['level', 'xp', 'respect'] as const;
 
 export function ProfileCard(): ReactNode {
   const formats = useFormats();
   const { clock } = useServices();
+  const { width } = useWindowDimensions();
   const today = useToday();
-  const nickname = useSelect(() => undefined);
+  const nickname = useSelect(({ communityMember }) => communityMember?.nickname);
   const createdAt = useSelect(({ profile }) => profile.createdAt);
   const figures = useSelect((state) => ({
     level: levelOf(state).level,
@@ -38,10 +39,11 @@ export function ProfileCard(): ReactNode {
           </Text>
         </View>
       </View>
-      <View style={[arrange.wrap, styles.figures]}>
+      <Divider />
+      <View style={arrange.wrap}>
         {FIGURES.map((figure) => (
-          <View key={figure} accessible>
-            <Text kind="title">{formats.number(figures[figure])}</Text>
+          <View key={figure} accessible style={styles.figure}>
+            <Text kind={width < extent.narrow ? 'heading' : 'title'}>{formats.number(figures[figure])}</Text>
             <Text kind="caption" color="onHero">
               {t(`settings.profile.${figure}`)}
             </Text>
@@ -53,7 +55,7 @@ export function ProfileCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.lg },
+  card: { gap: space.md },
   person: { gap: space.md },
   badge: {
     width: 52,
@@ -63,5 +65,5 @@ const styles = StyleSheet.create({
     borderColor: tone.heroEdge,
     backgroundColor: tone.card,
   },
-  figures: { justifyContent: 'space-between' },
+  figure: { flexGrow: 1, alignItems: 'center' },
 });
