@@ -33,6 +33,13 @@ export function comingContributions(books: Books, lastDay: Day): ComingContribut
   });
 }
 
+/** A goal that has been filled since has nothing to make up. */
+export const skippedContributions = (books: Books): { goal: FinanceGoal; since: Day; count: number }[] =>
+  books.financeGoals.flatMap((goal) => {
+    const runs = goal.auto?.skippedRuns ?? [];
+    return runs[0] && stillNeeded(books, goal) > 0 ? { goal, since: runs[0], count: runs.length } : [];
+  });
+
 const RUNS_IN_A_CENTURY = { weekly: 5200, monthly: 1200 };
 
 /** The day of the run that reaches the target. There is none once it is reached, or beyond a century. */

@@ -68,3 +68,11 @@ export const safeToSpend = memoByIdentity((books: Books): SafeToSpend => {
     envelopes,
   };
 });
+
+const DAYS_OF_NOTICE = 7;
+
+/** A bill can be paid once it is reserved, this month's, or a week away. */
+export const isDueSoon = (books: Books, { month, dueOn }: DueBill): boolean =>
+  dueOn <= safeToSpend(books).lastDay ||
+  month === monthOf(books.today) ||
+  dueOn <= addDays(books.today, DAYS_OF_NOTICE);

@@ -5,22 +5,20 @@ import { decimalsOf } from '../money/money';
 import { matcherFor, searchable } from '../text/typedText';
 import { categoryOf } from './categories';
 import { newestFirst } from './history';
-import { withId } from './lookup';
 import type { Books, Transaction } from './records';
-import { endsOf } from './transfers';
+import { endNames } from './transfers';
 
 /** The words that find a transaction: its category, note, accounts, goal and amount. */
 const wordsFor = memoLatest(
   (
     accounts: Books['accounts'],
-    goals: Books['financeGoals'],
+    financeGoals: Books['financeGoals'],
     envelopes: Books['envelopes'],
     currency: string,
   ) => {
-    const places = [...accounts, ...goals];
     const decimals = decimalsOf(currency);
     return memoByIdentity((row: Transaction): string => {
-      const names = Object.values(endsOf(row)).map((id) => withId(places, id)?.name);
+      const names = Object.values(endNames({ accounts, financeGoals }, row));
       const amount = (row.amount / 10 ** decimals).toFixed(decimals);
       const words = [categoryOf({ envelopes }, row), row.note, ...names, amount, amount.replace('.', ',')];
       return searchable(words.join(' '));

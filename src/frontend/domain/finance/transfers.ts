@@ -13,6 +13,15 @@ export const endsOf = ({ accountId, toAccountId, toGoalId, fromGoalId }: StoredE
     ? { fromId: fromGoalId, toId: accountId }
     : { fromId: accountId, toId: toAccountId ?? toGoalId ?? '' };
 
+export function endNames(
+  { accounts, financeGoals }: Pick<Books, 'accounts' | 'financeGoals'>,
+  transaction: Transaction,
+): Record<'from' | 'to', string> {
+  const { fromId, toId } = endsOf(transaction);
+  const nameOf = (id: string): string => (withId(accounts, id) ?? withId(financeGoals, id))?.name ?? '';
+  return { from: nameOf(fromId), to: nameOf(toId) };
+}
+
 export function storedEnds(
   { accounts, financeGoals }: Books,
   { fromId, toId }: TransferEnds,

@@ -11,3 +11,7 @@ const USUAL_DECIMALS = 2;
 export const decimalsOf = (currency: string): number => findCurrency(currency)?.decimals ?? USUAL_DECIMALS;
 
 export const largestAmount = (currency: string): Money => LARGEST_FACE_VALUE * 10 ** decimalsOf(currency);
+
+/** Rounded down and capped, so that 100 always means all of it. */
+export const percentOf = (part: Money, whole: Money): number =>
+  part > 0 ? Math.min(100, Math.floor((100 * part) / whole)) : 0;

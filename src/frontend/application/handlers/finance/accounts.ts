@@ -9,8 +9,8 @@ import { type FinanceChange, type TypedAmounts, checkName, readAmount } from './
 
 interface AccountForm extends Pick<Account, 'name' | 'kind'>, TypedAmounts<'balance'> {
   id?: string;
-  /** The field was left alone, so a contribution that ran while the form was open is not written over. */
-  keepsBalance?: boolean;
+  /** What the field held at first. Left at that, it does not undo a contribution that has run since. */
+  balanceShown?: string;
 }
 
 function saveAccount(state: State, form: AccountForm, stamp: Stamp): FinanceChange {
@@ -20,7 +20,9 @@ function saveAccount(state: State, form: AccountForm, stamp: Stamp): FinanceChan
   const flow = netFlow(postedIn(state), id);
   const balance =
     checkName(form.name) ??
-    (old && form.keepsBalance ? old.openingBalance + flow : readAmount(state, form, 'balance', 'anySign'));
+    (old && form.balance === form.balanceShown
+      ? old.openingBalance + flow
+      : readAmount(state, form, 'balance', 'anySign'));
   if (isRefusal(balance)) return balance;
   const account = {
     closed: false,

@@ -23,8 +23,8 @@ export interface GoalForm
   id?: string;
   name: string;
   frequency: AutoContribution['frequency'] | 'off';
-  /** The field was left alone, so a contribution that ran while the form was open is not written over. */
-  keepsSaved?: boolean;
+  /** What the field held at first: only a change to it corrects the saved amount. */
+  savedShown?: string;
 }
 
 function readAuto(
@@ -54,7 +54,10 @@ function saveGoal(state: State, form: GoalForm, stamp: Stamp): FinanceChange<'da
   const target = checkName(form.name) ?? readAmount(state, form, 'target');
   if (isRefusal(target)) return target;
   const flow = netFlow(postedIn(state), id);
-  const saved = old && form.keepsSaved ? old.openingAmount + flow : readAmount(state, form, 'saved', 'zero');
+  const saved =
+    old && form.saved === form.savedShown
+      ? old.openingAmount + flow
+      : readAmount(state, form, 'saved', 'zero');
   if (isRefusal(saved)) return saved;
   const auto = readAuto(state, form, old?.auto ?? null);
   if (isRefusal(auto)) return auto;

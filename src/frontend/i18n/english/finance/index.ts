@@ -10,6 +10,7 @@ export const finance = {
   sections: 'Finance sections',
   tabs: { overview: 'Overview', transactions: 'Transactions', budget: 'Budget', goals: 'Goals' },
   homeTitle: 'Money',
+  homeHint: 'See what is safe to spend',
   homePayday: 'Payday: did your pay arrive?',
   homeSkipped: 'A goal contribution was skipped',
   add: 'Add',

@@ -3,7 +3,7 @@ export const financeRefusals = {
   amountNotPositive: 'Enter an amount above 0.',
   amountNegative: 'Enter 0 or more.',
   pickAccount: 'Choose an account. If you have none, add one first.',
-  pickDestination: 'Choose where the money goes.',
+  pickDestination: 'Choose where the money comes from and where it goes.',
   sameEnds: 'Choose two different places.',
   goalToGoal: 'Money from a goal goes to an account.',
   accountHoldsLess: '“{{name}}” doesn’t hold that much.',

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { Banner, IconTile, Row, Rows, Section } from '../../../components/common';
+import { daysBetween } from '../../../domain/calendar/day';
+import { t } from '../../../i18n';
+import { useFormats } from '../../../i18n/useFormats';
+import { MoneyRow } from '../components/MoneyRow';
+import { useBooks, useMoney } from '../useBooks';
+import { PaydaySheet } from './PaydaySheet';
+
+export function PaydayQuestion(): ReactNode {
+  const formats = useFormats();
+  const money = useMoney();
+  const { incomePlan: plan, today } = useBooks();
+  const [isAnswering, setIsAnswering] = useState(false);
+  if (!plan || plan.nextPayday > today) return null;
+  const words = { amount: money.format(plan.expectedAmount), date: formats.longDate(plan.nextPayday, today) };
+  return (
+    <>
+      <Banner
+        icon="cash"
+        text={t('finance.pay.ask', words)}
+        action={{ look: 'primary', label: t('finance.pay.answer'), onPress: () => setIsAnswering(true) }}
+      />
+      {isAnswering && <PaydaySheet plan={plan} onClose={() => setIsAnswering(false)} />}
+    </>
+  );
+}
+
+/** Enough for pay that is brought forward by a long weekend. */
+const MOST_DAYS_EARLY = 5;
+
+export function IncomePlanSection(): ReactNode {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const { incomePlan: plan, today } = useBooks();
+  const [isRecording, setIsRecording] = useState(false);
+  const daysToPay = plan ? daysBetween(today, plan.nextPayday) : 0;
+  const row = { leading: <IconTile name="calendar" />, onPress: () => navigation.navigate('IncomePlan') };
+  return (
+    <>
+      <Section title={t('finance.pay.title')}>
+        <Rows>
+          {plan ? (
+            <MoneyRow
+              {...row}
+              title={t('finance.pay.next', { date: formats.date(plan.nextPayday, today) })}
+              detail={t(`finance.frequencies.${plan.frequency}`)}
+              amount={plan.expectedAmount}
+            />
+          ) : (
+            <Row {...row} chevron title={t('finance.pay.setUp')} detail={t('finance.pay.setUpHint')} />
+          )}
+          {daysToPay > 0 && daysToPay <= MOST_DAYS_EARLY && (
+            <Row chevron title={t('finance.pay.early')} onPress={() => setIsRecording(true)} />
+          )}
+        </Rows>
+      </Section>
+      {isRecording && plan && <PaydaySheet plan={plan} onClose={() => setIsRecording(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { type IconName, IconTile } from '../../../components/common';
+import { categoryOf } from '../../../domain/finance/categories';
+import type { Transaction } from '../../../domain/finance/records';
+import { endNames } from '../../../domain/finance/transfers';
+import { t } from '../../../i18n';
+import { MoneyRow } from '../components/MoneyRow';
+import { useBooks } from '../useBooks';
+
+const INKS = {
+  expense: { icon: 'accent', amount: 'text' },
+  income: { icon: 'good', amount: 'good' },
+  transfer: { icon: 'low', amount: 'muted' },
+} as const;
+
+function iconOf({ type, bill, envelopeId, toAccountId }: Transaction): IconName {
+  if (type === 'income') return 'arrow-down';
+  if (type === 'transfer') return toAccountId ? 'swap-horizontal' : 'flag';
+  if (bill) return 'receipt';
+  return envelopeId ? 'mail' : 'pricetag';
+}
+
+export function TransactionRow({ transaction }: { transaction: Transaction }): ReactNode {
+  const navigation = useNavigation();
+  const books = useBooks();
+  const { id, type, amount, note } = transaction;
+  const ends = endNames(books, transaction);
+  const place = type === 'transfer' ? t('finance.transactions.route', ends) : ends.from;
+  return (
+    <MoneyRow
+      leading={<IconTile name={iconOf(transaction)} color={INKS[type].icon} />}
+      title={categoryOf(books, transaction) || t(`finance.transactions.types.${type}`)}
+      detail={[note, place].filter(Boolean).join(' · ')}
+      amount={type === 'expense' ? -amount : amount}
+      amountColor={INKS[type].amount}
+      signed={type === 'income'}
+      onPress={() => navigation.navigate('TransactionEditor', { id })}
+    />
+  );
+}
