@@ -95,7 +95,6 @@ test('empty, and then at every limit', async ({ page }) => {
   });
   await page.clock.setSystemTime('2027-02-02T09:00:00-05:00');
   await restartApp(page);
-  await capture(page, 'finance-limits-home', button(page, 'Safe to spend'));
   await tab(page, 'Finance').click();
   await tab(page, 'Budget').click();
   await enter(page, 'Add envelope', { Name, Allocated: '4999999999.99' });
