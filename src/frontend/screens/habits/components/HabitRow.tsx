@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton, IconTile, Row, type RowProps, Tick } from '../../../components/common';
 import type { Habit } from '../../../domain/habits/habit';
 import { isTicked } from '../../../domain/habits/logs';
