@@ -9,6 +9,7 @@ const FOREIGN_KEY_VIOLATION = '23503';
 const CONSTRAINT_FAILURES: Partial<Record<string, FailureCode>> = {
   members_email_unique: 'emailTaken',
   members_nickname_key_unique: 'nicknameTaken',
+  members_provider_subject_unique: 'platformRefused',
 };
 
 /** Drizzle's own error quotes the query's values, so only its cause may be shown or logged. */

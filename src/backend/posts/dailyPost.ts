@@ -58,8 +58,8 @@ function writePost(
 /** A repeat of the same draft is a retry, and finds the saved post. */
 export async function publishPost(context: Context, authorId: string, draft: PostDraft): Promise<Saved> {
   const saved = await writePost(context, authorId, draft, 'keep');
-  if (!isDeepStrictEqual(writtenPart(saved.post), writtenPart(draft))) throw new Failure('alreadyPosted');
-  return saved;
+  if (saved.changed || isDeepStrictEqual(writtenPart(saved.post), writtenPart(draft))) return saved;
+  throw new Failure('alreadyPosted');
 }
 
 /** Leaves the post's state, reactions and place in the feed as they are. */
