@@ -1,4 +1,23 @@
+import { sumOverMonths } from '../common/byMonth';
+import { sumOf } from '../common/lists';
+import { memoByIdentity } from '../common/memo';
 import type { AchievementRule } from '../progress/achievement';
-import type { BodyRecords } from './records';
+import { setsDone } from './history';
+import type { BodyRecords, Measurement, WorkoutSession } from './records';
 
-export const BODY_ACHIEVEMENTS = [] as const satisfies readonly AchievementRule<BodyRecords>[];
+const daysMeasuredIn = memoByIdentity(
+  (month: readonly Measurement[]) => new Set(month.map(({ date }) => date)).size,
+);
+const setsIn = memoByIdentity((month: readonly WorkoutSession[]) => sumOf(month, setsDone));
+
+const daysMeasured = ({ measurements }: BodyRecords): number => sumOverMonths(measurements, daysMeasuredIn);
+const setsLogged = ({ workoutSessions }: BodyRecords): number => sumOverMonths(workoutSessions, setsIn);
+const workoutsFinished = ({ workoutSessions }: BodyRecords): number =>
+  sumOverMonths(workoutSessions, ({ length }) => length);
+
+export const BODY_ACHIEVEMENTS = [
+  { code: 'firstWorkout', icon: 'barbell', target: 1, measure: workoutsFinished },
+  { code: 'daysMeasured10', icon: 'scale', target: 10, measure: daysMeasured },
+  { code: 'workouts50', icon: 'fitness', target: 50, measure: workoutsFinished },
+  { code: 'sets2500', icon: 'body', target: 2500, measure: setsLogged },
+] as const satisfies readonly AchievementRule<BodyRecords>[];

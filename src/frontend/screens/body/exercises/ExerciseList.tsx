@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef, useState } from 'react';
+import { Loading } from '../../../components/common';
+import { ListBody, PlusButton, Toolbar } from '../../../components/layout';
+import type { Exercise } from '../../../domain/body/records';
+import { t } from '../../../i18n';
+import { ExerciseFilters, NoExerciseFound } from './ExerciseFilters';
+import { ExerciseRow } from './ExerciseRow';
+import { ANY_EXERCISE, type ExerciseQuery, findExercises } from './findExercises';
+import { useLibrary } from './useLibrary';
+
+export function ExerciseList(): ReactNode {
+  const navigation = useNavigation();
+  const library = useLibrary();
+  const list = useRef<FlashListRef<Exercise>>(null);
+  const [query, setQuery] = useState(ANY_EXERCISE);
+  const found = findExercises(library ?? [], query);
+  const addExercise = (): void => navigation.navigate('ExerciseEditor', { sought: query });
+
+  function search(changed: ExerciseQuery): void {
+    list.current?.scrollToTop();
+    setQuery(changed);
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <ExerciseFilters query={query} onChange={search} />
+      </Toolbar>
+      <ListBody
+        ref={list}
+        data={found}
+        keyExtractor={({ id }) => id}
+        ListEmptyComponent={library ? <NoExerciseFound onCreate={addExercise} /> : <Loading />}
+        renderItem={({ item }) => (
+          <ExerciseRow
+            chevron
+            exercise={item}
+            among={found}
+            onPress={() => navigation.navigate('Exercise', { id: item.id })}
+          />
+        )}
+      />
+      <PlusButton label={t('body.exercise.new')} onPress={addExercise} />
+    </>
+  );
+}

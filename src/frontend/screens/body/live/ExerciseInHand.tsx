@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { HeroCard, IconButton, Text } from '../../../components/common';
+import { bestSetOf, effortsAt } from '../../../domain/body/history';
+import type { LiveExercise, LiveWorkout } from '../../../domain/body/records';
+import { useSelect } from '../../../hooks/useSelect';
+import { t } from '../../../i18n';
+import { arrange } from '../../../theme';
+import { useLibrary } from '../exercises/useLibrary';
+import { useBodyWords } from '../useBodyWords';
+import { SetsProgress } from './SetsProgress';
+
+function LastTime({ exerciseId, timed }: Pick<LiveExercise, 'exerciseId' | 'timed'>): ReactNode {
+  const words = useBodyWords();
+  const history = useSelect(({ workoutSessions }) => workoutSessions);
+  const best = bestSetOf(effortsAt(history, exerciseId, timed).slice(-1));
+  return (
+    <Text kind="caption" color="onHero">
+      {best ? t('body.live.lastTime', { set: words.set(best, timed) }) : t('body.live.firstTime')}
+    </Text>
+  );
+}
+
+function TechniqueButton({ id }: { id: string }): ReactNode {
+  const navigation = useNavigation();
+  const library = useLibrary();
+  if (library && !library.some((exercise) => exercise.id === id)) return null;
+  return (
+    <IconButton
+      icon="information-circle-outline"
+      size={26}
+      color="onHero"
+      label={t('body.exercise.steps')}
+      onPress={() => navigation.navigate('Exercise', { id })}
+    />
+  );
+}
+
+export function ExerciseInHand({ live, exercise }: { live: LiveWorkout; exercise: LiveExercise }): ReactNode {
+  return (
+    <HeroCard style={arrange.stack}>
+      <View style={arrange.spread}>
+        <View style={arrange.fill}>
+          <Text role="heading" aria-level={2} kind="title" maxFontSizeMultiplier={1.2}>
+            {exercise.name}
+          </Text>
+          <LastTime exerciseId={exercise.exerciseId} timed={exercise.timed} />
+        </View>
+        <TechniqueButton id={exercise.exerciseId} />
+      </View>
+      <SetsProgress live={live} />
+    </HeroCard>
+  );
+}
