@@ -1,12 +1,12 @@
-import { button, checkbox, goBack, openApp, radio, shown, test } from '../support/browser';
+import { button, checkbox, goBack, openApp, radio, shown, tab, test, textbox } from '../support/browser';
 import { capture } from '../support/capture';
 
 test('a year of achievements and challenges', async ({ page }) => {
   await openApp(page, { start: 'sample' });
   await button(page, 'Achievements').click();
   await capture(page, 'achievements');
-  await capture(page, 'achievements-grid', button(page, 'Finisher.'));
-  await button(page, 'Finisher.').click();
+  await capture(page, 'achievements-grid', button(page, 'Finisher.').last());
+  await button(page, 'Finisher.').last().click();
   await capture(page, 'achievement-unlocked');
   await button(page, 'Close').click();
   await button(page, 'Deep roots.').click();
@@ -53,4 +53,28 @@ test('ten years of progress', async ({ page }) => {
   await goBack(page);
   await button(page, 'Achievements').click();
   await capture(page, 'achievements-heavy');
+});
+
+test('a task that unlocks an achievement', async ({ page }) => {
+  await openApp(page, { start: 'empty' });
+  await tab(page, 'Tasks').click();
+  for (let count = 1; count <= 25; count += 1) {
+    await button(page, 'New task').click();
+    await textbox(page, 'Title').fill(
+      count === 24 ? 'Write to the landlord about everything '.repeat(3) : 'Call Dad',
+    );
+    if (count === 25) break;
+    await radio(page, 'Done').click();
+    await goBack(page);
+  }
+  await capture(page, 'xp-preview-unlock');
+  await radio(page, 'Done').click();
+  await page.screenshot({ path: 'screenshots/390/cheer-achievement.png' });
+  await radio(page, 'To do').click();
+  await goBack(page);
+  await tab(page, 'Home').click();
+  await button(page, 'XP history').click();
+  await page.clock.runFor(3000);
+  await page.mouse.wheel(0, 620);
+  await capture(page, 'xp-history-reopened');
 });

@@ -1,4 +1,4 @@
-import { ACHIEVEMENTS, type Achievement } from '../../domain/progress/catalogue';
+import { ACHIEVEMENTS, ACHIEVEMENT_GROUPS, type Achievement, rulesOf } from '../../domain/progress/catalogue';
 import type { State } from '../state';
 
 export interface AchievementStanding {
@@ -18,15 +18,22 @@ export function achievementStanding(state: State, achievement: Achievement): Ach
 export const unlockedCount = (state: State, among: readonly Achievement[] = ACHIEVEMENTS): number =>
   among.filter((achievement) => unlockTime(state, achievement) !== null).length;
 
+/** Newest first. */
+export const latestAchievements = ({ achievements }: State): Achievement[] => rulesOf(achievements).reverse();
+
 const NEAREST_SHOWN = 3;
 
-/** The locked achievements that have been begun and are furthest along. */
-export const nearestAchievements = (state: State): Achievement[] =>
-  ACHIEVEMENTS.map((achievement) => ({
-    achievement,
-    share: achievementStanding(state, achievement).count / achievement.target,
-  }))
-    .filter(({ share }) => share > 0 && share < 1)
-    .sort((a, b) => b.share - a.share)
-    .slice(0, NEAREST_SHOWN)
-    .map(({ achievement }) => achievement);
+/** The locked achievements that are furthest along, no two from one group. */
+export function nearestAchievements(state: State): Achievement[] {
+  const shareOf = (achievement: Achievement): number =>
+    achievementStanding(state, achievement).count / achievement.target;
+  const furthest = (among: readonly Achievement[], count: number): Achievement[] =>
+    among
+      .filter((achievement) => shareOf(achievement) > 0 && shareOf(achievement) < 1)
+      .sort((a, b) => shareOf(b) - shareOf(a))
+      .slice(0, count);
+  return furthest(
+    ACHIEVEMENT_GROUPS.flatMap(({ rules }) => furthest(rules, 1)),
+    NEAREST_SHOWN,
+  );
+}

@@ -1,5 +1,5 @@
 import { goalOn } from '../../domain/profile/profile';
-import { type Achievement, achievementByCode } from '../../domain/progress/catalogue';
+import { type Achievement, rulesOf } from '../../domain/progress/catalogue';
 import { challengeOn, challengesWon, countInWeek } from '../../domain/progress/challenge';
 import type { Challenge } from '../../domain/progress/records';
 import { totalXp, xpOn } from '../../domain/xp/ledger';
@@ -50,8 +50,6 @@ export function rewardsBetween(before: Records, after: State): Rewards {
     meetsGoal: xpOn(before.xpEvents, after.today) < goal && todaysXp(after) >= goal,
     challengeStep: challengeStepBetween(before, after),
     winsChallenge: challengesWon(after.challenges).length > challengesWon(before.challenges).length,
-    unlocked: after.achievements
-      .slice(before.achievements.length)
-      .flatMap(({ code }) => achievementByCode(code) ?? []),
+    unlocked: rulesOf(after.achievements.slice(before.achievements.length)),
   };
 }

@@ -3,6 +3,7 @@ import { FINANCE_ACHIEVEMENTS } from '../finance/achievements';
 import type { AchievementRule } from './achievement';
 import type { ProgressFacts } from './facts';
 import { currentLevel, focusDays, focusHours, goalDays, lifetime, streakTowards, weeksWon } from './measures';
+import type { UnlockedAchievement } from './records';
 
 type Rules = readonly AchievementRule<ProgressFacts>[];
 
@@ -19,7 +20,7 @@ const HABITS = [
 ] as const satisfies Rules;
 
 const TASKS = [
-  { code: 'tasks25', icon: 'checkmark-done', target: 25, measure: lifetime('tasks') },
+  { code: 'tasks25', icon: 'checkmark-done-circle', target: 25, measure: lifetime('tasks') },
   { code: 'tasks100', icon: 'hammer', target: 100, measure: lifetime('tasks') },
   { code: 'tasks250', icon: 'layers', target: 250, measure: lifetime('tasks') },
   { code: 'tasks1000', icon: 'rocket', target: 1000, measure: lifetime('tasks') },
@@ -61,3 +62,7 @@ export const ACHIEVEMENTS = ACHIEVEMENT_GROUPS.flatMap(({ rules }): readonly Ach
 
 export const achievementByCode = (code: string): Achievement | undefined =>
   ACHIEVEMENTS.find((achievement) => achievement.code === code);
+
+/** A backup can hold a code that this version does not know, and that one is left out. */
+export const rulesOf = (unlocked: readonly UnlockedAchievement[]): Achievement[] =>
+  unlocked.flatMap(({ code }) => achievementByCode(code) ?? []);

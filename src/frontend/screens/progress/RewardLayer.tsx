@@ -13,7 +13,9 @@ function Celebrations({ feed }: { feed: RewardFeed }): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       {gain && <RisingXp key={gain.key} gain={gain} onDone={feed.endGain} />}
-      {cheer && <CheerBanner key={cheer.title} cheer={cheer} onDone={feed.endCheer} />}
+      {cheer && (
+        <CheerBanner key={cheer.title} cheer={cheer} othersWait={cheers.length > 1} onDone={feed.endCheer} />
+      )}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { unlockedCount } from '../../../application/selectors/achievements';
+import { latestAchievements, unlockedCount } from '../../../application/selectors/achievements';
 import { Figures } from '../../../components/common';
 import { Body, Screen } from '../../../components/layout';
-import { ACHIEVEMENT_GROUPS, type Achievement } from '../../../domain/progress/catalogue';
+import { ACHIEVEMENTS, ACHIEVEMENT_GROUPS, type Achievement } from '../../../domain/progress/catalogue';
 import { weeksWon } from '../../../domain/progress/measures';
 import { respectOf } from '../../../domain/progress/respect';
 import { useSelect } from '../../../hooks/useSelect';
@@ -12,8 +12,8 @@ import { ChallengeCard } from '../challenges/ChallengeCard';
 import { LatestWeeks } from '../challenges/LatestWeeks';
 import { AchievementSheet } from './AchievementSheet';
 import { MedalGrid } from './MedalGrid';
+import { NextUp } from './NextUp';
 import { RespectSources } from './RespectSources';
-import { WithinReach } from './WithinReach';
 
 function Honours(): ReactNode {
   const formats = useFormats();
@@ -33,12 +33,21 @@ function Honours(): ReactNode {
 
 export function AchievementsScreen(): ReactNode {
   const [opened, setOpened] = useState<Achievement>();
+  const latest = useSelect(latestAchievements);
   return (
     <Screen title={t('progress.achievements.title')}>
       <Body>
         <ChallengeCard />
         <Honours />
-        <WithinReach onOpen={setOpened} />
+        {latest.length > 0 && (
+          <MedalGrid
+            title={t('progress.achievements.latest')}
+            achievements={ACHIEVEMENTS}
+            highlights={latest}
+            onOpen={setOpened}
+          />
+        )}
+        <NextUp onOpen={setOpened} />
         <LatestWeeks />
         {ACHIEVEMENT_GROUPS.map(({ name, rules }) => (
           <MedalGrid

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { unlockedCount } from '../../../application/selectors/achievements';
 import { Section, Text, Touchable, cardLook } from '../../../components/common';
 import type { Achievement } from '../../../domain/progress/catalogue';
@@ -7,6 +7,7 @@ import { useSelect } from '../../../hooks/useSelect';
 import { useFormats } from '../../../i18n/useFormats';
 import { extent, space, tone } from '../../../theme';
 import { Medal } from '../components/Medal';
+import { useRoomForText } from '../useRoomForText';
 import { partOf } from '../words';
 import { type OpenAchievement, useAchievement } from './useAchievement';
 
@@ -39,25 +40,25 @@ function MedalTile({
 
 interface MedalGridProps {
   title: string;
+  /** The heading says how many of these are unlocked. */
   achievements: readonly Achievement[];
+  /** Shown in their place, as many as fit in one row. */
+  highlights?: readonly Achievement[];
   onOpen: OpenAchievement;
 }
 
-export function MedalGrid({ title, achievements, onOpen }: MedalGridProps): ReactNode {
+export function MedalGrid({ title, achievements, highlights, onOpen }: MedalGridProps): ReactNode {
   const formats = useFormats();
-  const { width, fontScale } = useWindowDimensions();
+  const room = useRoomForText();
   const unlocked = useSelect((state) => unlockedCount(state, achievements));
-  const room = Math.min(width, extent.column) / fontScale;
   const columns = room < extent.narrow ? 2 : room < extent.column ? 3 : 6;
+  // Rounded down, so that a row of thirds can never add up to more than the row.
+  const width = `${Math.floor(1e4 / columns) / 100}%` as const;
   return (
     <Section title={title} aside={partOf(unlocked, achievements.length, formats)}>
       <View style={styles.grid}>
-        {achievements.map((achievement) => (
-          // Rounded down, so that a row of thirds can never add up to more than the row.
-          <View
-            key={achievement.code}
-            style={[styles.slot, { width: `${Math.floor(1e4 / columns) / 100}%` }]}
-          >
+        {(highlights?.slice(0, columns) ?? achievements).map((achievement) => (
+          <View key={achievement.code} style={[styles.slot, { width }]}>
             <MedalTile achievement={achievement} onOpen={onOpen} />
           </View>
         ))}

@@ -1,29 +1,41 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Appear, HeroCard, Text } from '../../../components/common';
-import { arrange, lift, space } from '../../../theme';
+import { arrange, lift, space, tone } from '../../../theme';
 import type { Cheer } from '../cheers';
 import { Medal } from './Medal';
 import { Sparks } from './Sparks';
 
-const SHOWN_MS = 2400;
+const SHOWN_MS = { alone: 2400, inQueue: 1700 };
 
-export function CheerBanner({ cheer, onDone }: { cheer: Cheer; onDone: () => void }): ReactNode {
+interface CheerBannerProps {
+  cheer: Cheer;
+  othersWait: boolean;
+  onDone: () => void;
+}
+
+export function CheerBanner({ cheer, othersWait, onDone }: CheerBannerProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const isStill = useReducedMotion();
+  const [shownMs] = useState(othersWait ? SHOWN_MS.inQueue : SHOWN_MS.alone);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${cheer.title}. ${cheer.body}`);
-    const timer = setTimeout(onDone, SHOWN_MS);
+    const timer = setTimeout(onDone, shownMs);
     return () => clearTimeout(timer);
-  }, [cheer, onDone]);
+  }, [cheer, onDone, shownMs]);
 
   return (
     <Animated.View
       role="status"
-      style={[arrange.column, styles.dock, { marginTop: top }, !isStill && animations.visit]}
+      style={[
+        arrange.column,
+        styles.dock,
+        { marginTop: top },
+        !isStill && [animations.visit, { animationDuration: shownMs }],
+      ]}
     >
       <HeroCard style={[arrange.row, styles.card, lift.floating]}>
         <View>
@@ -49,7 +61,6 @@ const IN_PLACE = { opacity: 1, transform: [{ translateY: 0 }] };
 const animations = css.create({
   visit: {
     animationName: css.keyframes({ from: AWAY, '9%': IN_PLACE, '93%': IN_PLACE, to: AWAY }),
-    animationDuration: SHOWN_MS,
     animationTimingFunction: 'ease-out',
     animationFillMode: 'forwards',
   },
@@ -57,5 +68,5 @@ const animations = css.create({
 
 const styles = StyleSheet.create({
   dock: { paddingHorizontal: space.md, paddingTop: space.xs },
-  card: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  card: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: 6, borderColor: tone.accent },
 });

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { thisWeeksChallenge, todaysGoal, todaysXp } from '../../../application/selectors/rewards';
 import { Icon, ProgressBar, Text, Touchable, cardLook } from '../../../components/common';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, extent, space } from '../../../theme';
+import { useRoomForText } from '../useRoomForText';
 import { challengeWords } from '../words';
 import { TapArea } from './TapArea';
 
@@ -55,13 +56,13 @@ function DailyGoalTile(): ReactNode {
 
 function ChallengeTile(): ReactNode {
   const formats = useFormats();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useRoomForText() < extent.narrow;
   const challenge = useSelect(thisWeeksChallenge);
   if (!challenge) return null;
   return (
     <GoalTile
       name={t('progress.challenge.title')}
-      caption={width / fontScale < extent.narrow ? t('progress.challenge.short') : undefined}
+      caption={isNarrow ? t('progress.challenge.short') : undefined}
       value={challenge.count}
       max={challenge.target}
       outOf={challengeWords('outOf', challenge, formats)}

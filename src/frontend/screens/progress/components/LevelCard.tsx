@@ -7,7 +7,8 @@ import { respectOf } from '../../../domain/progress/respect';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
-import { arrange } from '../../../theme';
+import { arrange, extent } from '../../../theme';
+import { useRoomForText } from '../useRoomForText';
 import { LevelBar } from './LevelBar';
 import { TapArea } from './TapArea';
 
@@ -17,6 +18,7 @@ export function LevelCard(): ReactNode {
   const today = useToday();
   const level = useSelect((state) => levelOf(state).level);
   const respect = useSelect(respectOf);
+  const isCramped = useRoomForText() < extent.narrow && level >= 10;
   const openHistory = (): void => navigation.navigate('XpHistory');
   return (
     <TapArea onPress={openHistory}>
@@ -26,8 +28,13 @@ export function LevelCard(): ReactNode {
             <Text kind="caption" color="onHero">
               {formats.longDay(today, today)}
             </Text>
-            <Touchable still label={t('progress.history.open', { level })} onPress={openHistory}>
-              <Text kind="figure" maxFontSizeMultiplier={1.2}>
+            <Touchable
+              still
+              label={t('progress.history.open', { level })}
+              onPress={openHistory}
+              style={styles.level}
+            >
+              <Text kind={isCramped ? 'title' : 'figure'} maxFontSizeMultiplier={1.2}>
                 {t('progress.level', { level })}
               </Text>
             </Touchable>
@@ -48,4 +55,7 @@ export function LevelCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ respect: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  level: { minHeight: extent.touch, justifyContent: 'center' },
+  respect: { alignItems: 'flex-end' },
+});

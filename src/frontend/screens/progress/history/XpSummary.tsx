@@ -11,7 +11,6 @@ import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange } from '../../../theme';
 import { LevelBar } from '../components/LevelBar';
-import { partOf } from '../words';
 import { XpSources } from './XpSources';
 
 const PERIODS = [7, 14, 30] as const;
@@ -54,7 +53,7 @@ export function XpSummary(): ReactNode {
       <Figures
         figures={[
           { label: t('progress.history.earned'), value: formats.number(total), color: 'gold' },
-          { label: t('progress.history.goalDays'), value: partOf(goalDays, period, formats) },
+          { label: t('progress.history.goalDays'), value: formats.number(goalDays) },
           { label: t('progress.history.bestDay'), value: formats.number(best) },
         ]}
       />

@@ -20,7 +20,7 @@ function NearRow({ achievement, onOpen }: { achievement: Achievement; onOpen: Op
   );
 }
 
-export function WithinReach({ onOpen }: { onOpen: OpenAchievement }): ReactNode {
+export function NextUp({ onOpen }: { onOpen: OpenAchievement }): ReactNode {
   const nearest = useSelect(nearestAchievements);
   if (nearest.length === 0) return null;
   return (
