@@ -28,6 +28,7 @@ jest.mock('expo-localization', () => ({
   ],
   getCalendars: () => [{ timeZone: 'Europe/London', firstWeekday: 2, uses24hourClock: true }],
 }));
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({ startActivity: jest.fn() }));
 jest.mock('expo-notifications', () => require('./phoneNotifications'));
 
 // Nothing is laid out here, and a list without a size draws no rows.
