@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactNode, use, useState } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { arrange, extent, space } from '../../theme';
+import { arrange, extent, space, tone } from '../../theme';
 import { PageScrollContext, createPageScroll } from './pageScroll';
 
 /** Gutters for scrolling content, with room to scroll clear of the home bar, and on a tab of the bar and the plus. */
@@ -60,5 +60,14 @@ export function Toolbar({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.md },
-  toolbar: { gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.lg },
+  // It overlaps the content, which then scrolls away a little below the controls.
+  toolbar: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+    marginBottom: -space.sm,
+    zIndex: 1,
+    backgroundColor: tone.page,
+  },
 });
