@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { textLength } from '../../../contract/textLength';
 import { useFormats } from '../../i18n/useFormats';
 import { arrange, extent, radius, space, tone } from '../../theme';
@@ -61,12 +61,22 @@ export function Field({
   limit,
   countFrom,
   suffix,
+  ref,
   onFocus,
   onBlur,
   style,
   ...input
 }: FieldProps): ReactNode {
   const [focused, setFocused] = useState(false);
+  const ownRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ownRef.current as TextInput, []);
+
+  // Focus scrolls a refused field into view, so that Save never seems to do nothing.
+  const isRefused = error !== undefined;
+  useEffect(() => {
+    if (isRefused) ownRef.current?.focus();
+  }, [isRefused]);
+
   return (
     <View style={styles.field}>
       <Text aria-hidden kind="chip" color="muted">
@@ -75,6 +85,7 @@ export function Field({
       <View style={[arrange.row, styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         <Input
           {...input}
+          ref={ownRef}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
