@@ -118,10 +118,19 @@ describe('unlocking', () => {
   });
 });
 
-test('Respect adds what every account has earned to the achievements', async () => {
-  const phone = await startPhone({ records: { reactionRespect: { first: 28, second: 3 } } });
+test('Respect keeps each account’s highest total, on top of the achievements', async () => {
+  const phone = await startPhone();
   finishTasks(phone, 25);
-  expect(respectOf(phone.state)).toBe(36);
+  const respectAfter = (type, id = undefined, respect = 0) => {
+    phone.act(`community/${type}`, { member: { id, nickname: id, respect } });
+    return respectOf(phone.state);
+  };
+  expect(respectAfter('admit', 'first', 28)).toBe(33);
+  expect(respectAfter('noteMember', 'first', 20)).toBe(33);
+  expect(respectAfter('forget')).toBe(33);
+  expect(respectAfter('admit', 'second', 3)).toBe(36);
+  await phone.restart();
+  expect(respectAfter('admit', 'first', 28)).toBe(36);
 });
 
 test.each([

@@ -57,6 +57,6 @@ export function AchievementSheet({ achievement, onClose }: AchievementSheetProps
 }
 
 const styles = StyleSheet.create({
-  medal: { alignSelf: 'center', marginTop: space.xl, marginBottom: space.lg },
+  medal: { alignSelf: 'center', marginVertical: space.xl },
   reward: { marginBottom: space.sm },
 });

@@ -28,9 +28,9 @@ const animations = css.create({
     pointerEvents: 'none',
     animationName: css.keyframes({
       from: { opacity: 0, transform: [{ scale: 0.7 }] },
-      '25%': { opacity: 1, transform: [{ scale: 1.25 }] },
-      '60%': { opacity: 1, transform: [{ scale: 1.65 }] },
-      to: { opacity: 0, transform: [{ scale: 1.85 }] },
+      '25%': { opacity: 1, transform: [{ scale: 1.2 }] },
+      '60%': { opacity: 1, transform: [{ scale: 1.45 }] },
+      to: { opacity: 0, transform: [{ scale: 1.55 }] },
     }),
     animationDelay: motion.quick,
     animationDuration: 2 * motion.slow,
