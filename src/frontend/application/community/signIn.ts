@@ -1,4 +1,10 @@
-import type { Admission, Credentials, PasswordReset, PlatformProof } from '../../../contract/schemas/auth';
+import type {
+  Admission,
+  Credentials,
+  PasswordReset,
+  PlatformAttempt,
+  PlatformProof,
+} from '../../../contract/schemas/auth';
 import { type Refusal, isRefusal, refuse } from '../../domain/common/refusal';
 import {
   type FormRefusal,
@@ -9,8 +15,8 @@ import {
   checkPassword,
   checkResetCode,
 } from '../../domain/community/checks';
-import type { CommunityApi } from '../../services/types/community';
-import { type CallRefusal, type CommunityRuntime, askServer } from './askServer';
+import type { CommunityApi, PlatformIdentity } from '../../services/types/community';
+import { type Answer, type CallRefusal, type CommunityRuntime, askServer } from './askServer';
 
 type SignInRefusal = FormRefusal | CallRefusal | Refusal<'tokenNotKept' | 'platformFailed'>;
 type SignInOutcome = Promise<SignInRefusal | undefined>;
@@ -47,23 +53,29 @@ export const resetPassword = async (runtime: CommunityRuntime, reset: PasswordRe
   checkNewPassword(reset.password) ??
   enter(runtime, (api) => api.confirmReset(reset));
 
-/** Signs in with Apple or Google. For someone new it gives the proof that `joinByPlatform` needs. */
+export const startPlatformSignIn = (runtime: CommunityRuntime): Answer<PlatformAttempt> =>
+  askServer(runtime, (api) => api.startPlatform(runtime.services.platformIdentity.provider));
+
+type ProviderWord = PlatformProof | Refusal<'platformFailed'>;
+
+/** Gives null when the person backs out. The attempt's secret never goes to the provider. */
+export const askProvider = (
+  { provider, identify }: PlatformIdentity,
+  { secret, ...forProvider }: PlatformAttempt,
+): Promise<ProviderWord | null> =>
+  identify(forProvider).then(
+    (identityToken) => (identityToken === null ? null : { provider, identityToken, secret }),
+    () => refuse('platformFailed'),
+  );
+
+/** Someone whom the server has not met gets the proof back, to join with. */
 export async function signInByPlatform(
   runtime: CommunityRuntime,
-): Promise<SignInRefusal | 'signedIn' | 'cancelled' | PlatformProof> {
-  const { provider, identify } = runtime.services.platformIdentity;
-  const attempt = await askServer(runtime, (api) => api.startPlatform(provider));
-  if (isRefusal(attempt)) return attempt;
-
-  const { secret, ...forProvider } = attempt;
-  const identityToken = await identify(forProvider).catch(() => refuse('platformFailed'));
-  if (identityToken === null) return 'cancelled';
-  if (isRefusal(identityToken)) return identityToken;
-
-  const proof = { provider, identityToken, secret };
+  proof: ProviderWord,
+): Promise<SignInRefusal | PlatformProof | undefined> {
+  if (isRefusal(proof)) return proof;
   const refusal = await enter(runtime, (api) => api.provePlatform(proof));
-  if (!refusal) return 'signedIn';
-  return 'code' in refusal && refusal.code === 'nicknameNeeded' ? proof : refusal;
+  return refusal?.refused === 'serverSaid' && refusal.code === 'nicknameNeeded' ? proof : refusal;
 }
 
 export const joinByPlatform = async (

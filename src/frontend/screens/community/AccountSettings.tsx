@@ -2,15 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import type { Member } from '../../../contract/schemas/members';
 import { memberOf } from '../../application/selectors/community';
-import { Row, Rows, Section } from '../../components/common';
+import { Row, Rows, Section, Text } from '../../components/common';
+import { Sheet } from '../../components/sheets';
 import { useSelect } from '../../hooks/useSelect';
 import { t } from '../../i18n';
 import { LeaveSheet, type WayOut } from './account/LeaveSheet';
 import { NicknameSheet } from './account/NicknameSheet';
+import { RuleList } from './components/RuleList';
 
 function MemberRows({ member }: { member: Member }): ReactNode {
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<'nickname' | WayOut>();
+  const [sheet, setSheet] = useState<'nickname' | 'rules' | WayOut>();
   const close = (): void => setSheet(undefined);
   return (
     <>
@@ -32,7 +34,7 @@ function MemberRows({ member }: { member: Member }): ReactNode {
           chevron
           icon="reader-outline"
           title={t('community.rules.title')}
-          onPress={() => navigation.navigate('CommunityRules')}
+          onPress={() => setSheet('rules')}
         />
         <Row
           icon="log-out-outline"
@@ -47,11 +49,18 @@ function MemberRows({ member }: { member: Member }): ReactNode {
           onPress={() => setSheet('close')}
         />
       </Rows>
-      {sheet === 'nickname' ? (
-        <NicknameSheet nickname={member.nickname} onClose={close} />
-      ) : (
-        sheet && <LeaveSheet way={sheet} onClose={close} />
+      {sheet === 'nickname' && <NicknameSheet nickname={member.nickname} onClose={close} />}
+      {sheet === 'rules' && (
+        <Sheet title={t('community.rules.title')} onClose={close}>
+          <Rows>
+            <RuleList />
+          </Rows>
+          <Text kind="caption" color="muted">
+            {t('community.rules.reporting')}
+          </Text>
+        </Sheet>
       )}
+      {(sheet === 'signOut' || sheet === 'close') && <LeaveSheet way={sheet} onClose={close} />}
     </>
   );
 }
@@ -69,7 +78,7 @@ export function AccountSettings(): ReactNode {
           <Row
             chevron
             icon="log-in-outline"
-            title={t('community.signIn.title')}
+            title={t('community.prompt.action')}
             detail={t('community.account.signInDetail')}
             onPress={() => navigation.navigate('SignIn')}
           />

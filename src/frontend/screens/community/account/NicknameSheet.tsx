@@ -21,7 +21,7 @@ export function NicknameSheet({ nickname, onClose }: { nickname: string; onClose
 
   return (
     <Sheet
-      title={t('community.signIn.newcomer')}
+      title={t('community.signIn.chooseNickname')}
       onClose={onClose}
       footer={<SendButton errand={errand} label={t('common.save')} onPress={submit} />}
     >

@@ -1,0 +1,7 @@
+export { BlockedMembersScreen } from './account/BlockedMembersScreen';
+export { ComposeScreen } from './compose/ComposeScreen';
+export { Feed } from './feed/Feed';
+export { ModerationScreen } from './moderation/ModerationScreen';
+export { OwnRecordSync } from './queries/OwnRecordSync';
+export { PasswordResetScreen } from './signIn/PasswordResetScreen';
+export { SignInScreen } from './signIn/SignInScreen';
