@@ -39,8 +39,10 @@ export function useBodyWords(): BodyWords {
     converted,
     withUnit,
     amount,
-    change: (earlier, later, metric) =>
-      labelled(formats.signed(changeInUnit(earlier, later, unit(metric)), AMOUNT_DECIMALS), metric),
+    change(earlier, later, metric) {
+      const change = changeInUnit(earlier, later, unit(metric));
+      return change === 0 ? t('body.noChange') : labelled(formats.signed(change, AMOUNT_DECIMALS), metric);
+    },
     editable: (stored, metric) =>
       stored === null ? '' : fieldText(converted(stored, metric), formats.region.marks),
     lifted: (kg) => labelled(formats.number(converted(kg))),

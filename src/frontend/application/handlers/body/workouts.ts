@@ -50,6 +50,10 @@ function finishWorkout(state: State, _: object, { now }: Stamp): State | Refusal
 
 const discardWorkout = (state: State): State => ({ ...state, liveWorkout: null });
 
+/** Undoes a discard, unless another workout has had a set logged since. */
+const restoreWorkout = (state: State, { live }: { live: LiveWorkout }): State =>
+  state.liveWorkout && setsDone(state.liveWorkout) > 0 ? state : { ...state, liveWorkout: live };
+
 function deleteWorkout(state: State, { id }: { id: string }): State {
   const session = findRow(state.workoutSessions, id);
   if (!session) return state;
@@ -65,5 +69,6 @@ export const workoutHandlers = {
   'workout/addExercises': addExercises,
   'workout/finish': finishWorkout,
   'workout/discard': discardWorkout,
+  'workout/restore': restoreWorkout,
   'workout/delete': deleteWorkout,
 };

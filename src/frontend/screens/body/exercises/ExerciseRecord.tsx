@@ -9,6 +9,7 @@ import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange } from '../../../theme';
 import { HeroFacts } from '../components/HeroFacts';
+import { HeroName } from '../components/HeroName';
 import { MuscleMap } from '../components/MuscleMap';
 import { useBodyWords } from '../useBodyWords';
 import { repsInWords } from '../workoutWords';
@@ -30,9 +31,7 @@ export function ExerciseHero({ exercise }: { exercise: Exercise }): ReactNode {
     <HeroCard>
       <View style={arrange.spread}>
         <View style={[arrange.fill, arrange.tightStack]}>
-          <Text role="heading" aria-level={2} kind="title">
-            {exercise.name}
-          </Text>
+          <HeroName name={exercise.name} />
           <Text kind="label" color="onHero">
             {kindOf(exercise)}
           </Text>

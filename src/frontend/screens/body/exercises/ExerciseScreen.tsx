@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button, Icon, Loading, Row, Rows, Section } from '../../../components/common';
+import { Banner, Button, Icon, Loading, Row, Rows, Section } from '../../../components/common';
 import { Body, Screen } from '../../../components/layout';
 import { t } from '../../../i18n';
 import type { RouteProps } from '../../../navigation/area';
@@ -44,6 +44,9 @@ export function ExerciseScreen({ route }: RouteProps<'Exercise'>): ReactNode {
       {exercise ? (
         <Body>
           <ExerciseHero exercise={exercise} />
+          {exercise.steps.length + exercise.mistakes.length === 0 && (
+            <Banner icon="create-outline" text={t('body.exercise.noNotes')} />
+          )}
           <Tips
             title={t('body.exercise.steps')}
             tips={exercise.steps}

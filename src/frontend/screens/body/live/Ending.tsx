@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Button, type ButtonProps, Text } from '../../../components/common';
+import { offerUndo } from '../../../components/feedback/snack';
 import { ConfirmSheet } from '../../../components/sheets';
 import { setsDone } from '../../../domain/body/history';
 import { nextOpenExercise } from '../../../domain/body/liveWorkout';
@@ -57,6 +58,7 @@ export function EndButton({ live }: { live: LiveWorkout }): ReactNode {
   function discard(): void {
     navigation.goBack();
     send({ type: 'workout/discard' });
+    if (count > 0) offerUndo(t('body.live.discarded'), () => send({ type: 'workout/restore', live }));
   }
 
   return (

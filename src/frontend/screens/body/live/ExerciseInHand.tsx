@@ -7,6 +7,7 @@ import type { LiveExercise, LiveWorkout } from '../../../domain/body/records';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { arrange } from '../../../theme';
+import { HeroName } from '../components/HeroName';
 import { useLibrary } from '../exercises/useLibrary';
 import { useBodyWords } from '../useBodyWords';
 import { SetsProgress } from './SetsProgress';
@@ -40,14 +41,14 @@ function TechniqueButton({ id }: { id: string }): ReactNode {
 export function ExerciseInHand({ live, exercise }: { live: LiveWorkout; exercise: LiveExercise }): ReactNode {
   return (
     <HeroCard style={arrange.stack}>
-      <View style={arrange.spread}>
-        <View style={arrange.fill}>
-          <Text role="heading" aria-level={2} kind="title" maxFontSizeMultiplier={1.2}>
-            {exercise.name}
-          </Text>
-          <LastTime exerciseId={exercise.exerciseId} timed={exercise.timed} />
+      <View>
+        <View style={arrange.spread}>
+          <View style={arrange.fill}>
+            <HeroName name={exercise.name} />
+          </View>
+          <TechniqueButton id={exercise.exerciseId} />
         </View>
-        <TechniqueButton id={exercise.exerciseId} />
+        <LastTime exerciseId={exercise.exerciseId} timed={exercise.timed} />
       </View>
       <SetsProgress live={live} />
     </HeroCard>

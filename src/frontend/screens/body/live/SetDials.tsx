@@ -18,18 +18,20 @@ interface DialProps {
   text: string;
   step: number;
   min: number;
+  /** Its share of the row's width. */
+  flex: number;
   isInvalid: boolean;
   onChange: (text: string) => void;
 }
 
-const LONGEST_AT_HEADING_SIZE = 3;
+const LONGEST_AT_HEADING_SIZE = 4;
 
 /** A number that is stepped with the thumb, or tapped and typed. */
-function Dial({ label, text, step, min, isInvalid, onChange }: DialProps): ReactNode {
+function Dial({ label, text, step, min, flex, isInvalid, onChange }: DialProps): ReactNode {
   const { marks } = useFormats().region;
   const stepBy = (amount: number) => () => onChange(steppedText(text, amount, min, marks));
   return (
-    <View style={[arrange.fill, styles.dial]}>
+    <View style={[styles.dial, { flex }]}>
       <Text aria-hidden kind="chip" color="muted" centred>
         {label}
       </Text>
@@ -89,6 +91,7 @@ export function SetDials({ form, shown, timed }: SetDialsProps): ReactNode {
           text={form.values.weightKg ?? words.editable(shown.weightKg)}
           step={plateStep}
           min={0}
+          flex={9}
           isInvalid={weightError !== undefined}
           onChange={(weightKg) => form.set({ weightKg })}
         />
@@ -97,6 +100,7 @@ export function SetDials({ form, shown, timed }: SetDialsProps): ReactNode {
           text={form.values.reps ?? String(shown.reps)}
           step={repStepOf({ timed })}
           min={repStepOf({ timed })}
+          flex={8}
           isInvalid={repsError !== undefined}
           onChange={(reps) => form.set({ reps })}
         />

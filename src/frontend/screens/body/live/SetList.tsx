@@ -20,7 +20,13 @@ function SetRow({ index, text, stage, onCorrect }: SetRowProps): ReactNode {
   const title = t('body.set.numbered', { number: index + 1 });
   return (
     <Row
-      leading={<TickMark checked={stage === 'logged'} />}
+      leading={
+        stage === 'logged' ? (
+          <TickMark checked />
+        ) : (
+          <IconTile name={stage === 'next' ? 'play' : 'ellipsis-horizontal'} size={28} color={INKS[stage]} />
+        )
+      }
       title={title}
       titleColor={INKS[stage]}
       label={`${title}, ${text}`}

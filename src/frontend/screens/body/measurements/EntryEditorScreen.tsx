@@ -31,6 +31,7 @@ export function EntryEditorScreen({ route }: RouteProps<'EntryEditor'>): ReactNo
   const entry = useSelect(({ measurements }) => (id === undefined ? undefined : findRow(measurements, id)));
   const form = useForm({ ...UNTOUCHED, date: entry?.date ?? today, photoName: entry?.photoName ?? null });
   const [picked, setPicked] = useState<PickedPhoto>();
+  const [isPicking, setIsPicking] = useState(false);
   const { date, photoName, ...typed } = form.values;
   const { marks } = runtime.services.region;
 
@@ -51,6 +52,7 @@ export function EntryEditorScreen({ route }: RouteProps<'EntryEditor'>): ReactNo
       title={t(id === undefined ? 'body.entry.new' : 'body.entry.edit')}
       trailing={entry && <DeleteButton subject="entry" onDelete={() => deleteEntry(runtime, entry)} />}
       isDirty={form.isDirty || picked !== undefined}
+      saveButton={{ disabled: isPicking }}
       onSave={async () =>
         form.accepts(await saveEntry(runtime, { id, date, photoName, typed, marks }, picked?.bytes))
       }
@@ -69,6 +71,8 @@ export function EntryEditorScreen({ route }: RouteProps<'EntryEditor'>): ReactNo
       <PhotoField
         name={photoName}
         picked={picked}
+        isPicking={isPicking}
+        onPicking={setIsPicking}
         error={form.errorOf('photoName')}
         onChange={(photo) => {
           setPicked(photo);

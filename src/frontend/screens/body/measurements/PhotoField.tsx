@@ -11,14 +11,23 @@ interface PhotoFieldProps {
   name: string | null;
   picked: PickedPhoto | undefined;
   error: string | undefined;
+  isPicking: boolean;
+  onPicking: (isPicking: boolean) => void;
   /** `undefined` removes the photo. */
   onChange: (picked: PickedPhoto | undefined) => void;
 }
 
-export function PhotoField({ name, picked, error, onChange }: PhotoFieldProps): ReactNode {
+export function PhotoField({
+  name,
+  picked,
+  error,
+  isPicking,
+  onPicking,
+  onChange,
+}: PhotoFieldProps): ReactNode {
   const { photos, lifecycle } = useServices();
   const [isDenied, setIsDenied] = useState(false);
-  const [picking, setPicking] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const [hasFailed, setHasFailed] = useState(false);
   const hasPhoto = name !== null || picked !== undefined;
 
   useEffect(() => {
@@ -29,9 +38,10 @@ export function PhotoField({ name, picked, error, onChange }: PhotoFieldProps): 
   }, [lifecycle, photos]);
 
   async function pick(): Promise<void> {
-    setPicking('busy');
+    onPicking(true);
     const outcome = await photos.pick().catch(() => 'failed' as const);
-    setPicking(outcome === 'failed' ? outcome : 'idle');
+    onPicking(false);
+    setHasFailed(outcome === 'failed');
     setIsDenied(outcome === 'denied');
     if (typeof outcome === 'object') onChange(outcome);
   }
@@ -51,7 +61,7 @@ export function PhotoField({ name, picked, error, onChange }: PhotoFieldProps): 
               look="secondary"
               icon="image-outline"
               label={t(hasPhoto ? 'body.photo.replace' : 'body.photo.add')}
-              busy={picking === 'busy'}
+              busy={isPicking}
               onPress={pick}
             />
           )}
@@ -64,7 +74,7 @@ export function PhotoField({ name, picked, error, onChange }: PhotoFieldProps): 
             />
           )}
           <FieldNote
-            error={picking === 'failed' ? t('body.photo.unreadable') : error}
+            error={hasFailed ? t('body.photo.unreadable') : error}
             hint={isDenied ? undefined : t('body.photo.private')}
           />
         </View>

@@ -36,7 +36,6 @@ export function Trend(): ReactNode {
       </Chips>
       <TrendHero metric={metric} span={span} latest={readings.at(-1)} within={within} />
       <Segments
-        equalWidths
         label={t('body.trend.span')}
         segments={SPANS.map((value) => ({ value, label: t(`body.trend.spans.${value}`) }))}
         value={span}

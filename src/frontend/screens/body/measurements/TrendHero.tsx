@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HeroCard, Text } from '../../../components/common';
 import type { Reading, Span } from '../../../domain/body/measurements';
 import type { Metric, MuscleGroup } from '../../../domain/body/records';
+import { AMOUNT_DECIMALS } from '../../../domain/body/units';
 import { useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
-import { arrange } from '../../../theme';
+import { arrange, space } from '../../../theme';
 import { HeroFacts } from '../components/HeroFacts';
 import { MuscleMap } from '../components/MuscleMap';
 import { useBodyWords } from '../useBodyWords';
@@ -41,9 +42,18 @@ export function TrendHero({ metric, span, latest, within }: TrendHeroProps): Rea
           <Text kind="caption" color="onHero">
             {latest ? `${name} · ${formats.nearDay(latest.day, today)}` : name}
           </Text>
-          <Text kind={latest ? 'figure' : 'heading'} maxFontSizeMultiplier={1.2}>
-            {latest ? words.amount(latest.value, metric) : t('body.trend.never')}
-          </Text>
+          {latest ? (
+            <View style={styles.figure}>
+              <Text kind="figure" maxFontSizeMultiplier={1.1}>
+                {formats.number(words.converted(latest.value, metric), AMOUNT_DECIMALS)}
+              </Text>
+              <Text kind="heading" color="onHero">
+                {words.unit(metric)}
+              </Text>
+            </View>
+          ) : (
+            <Text kind="heading">{t('body.trend.never')}</Text>
+          )}
         </View>
         <MuscleMap group={MEASURED_AT[metric]} height={76} />
       </View>
@@ -59,3 +69,7 @@ export function TrendHero({ metric, span, latest, within }: TrendHeroProps): Rea
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+});

@@ -6,6 +6,7 @@ import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange } from '../../../theme';
+import { HeroName } from '../components/HeroName';
 import { SetsProgress } from '../live/SetsProgress';
 
 export function ResumeCard(): ReactNode {
@@ -21,7 +22,7 @@ export function ResumeCard(): ReactNode {
         <Text kind="caption" color="onHero">
           {t('body.live.since', { when })}
         </Text>
-        <Text kind="title">{live.name}</Text>
+        <HeroName name={live.name} />
       </View>
       <SetsProgress live={live} />
       <Button icon="play" label={t('body.live.resume')} onPress={() => navigation.navigate('LiveWorkout')} />

@@ -13,6 +13,7 @@ import { useFormats } from '../../../i18n/useFormats';
 import type { RouteProps } from '../../../navigation/area';
 import { arrange, radius, space, tone } from '../../../theme';
 import { DeleteButton } from '../components/DeleteButton';
+import { HeroName } from '../components/HeroName';
 import { useBodyWords } from '../useBodyWords';
 import { WorkoutTotals } from './WorkoutTotals';
 
@@ -78,7 +79,7 @@ export function SummaryScreen({ route }: RouteProps<'WorkoutSummary'>): ReactNod
               <Text kind="caption" color="onHero">
                 {`${formats.longDay(session.date, today)} · ${formats.time(session.time)}`}
               </Text>
-              <Text kind="title">{session.name}</Text>
+              <HeroName name={session.name} />
             </View>
             <WorkoutTotals sessions={[session]} />
           </HeroCard>

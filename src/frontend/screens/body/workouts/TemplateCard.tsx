@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Text, Touchable } from '../../../components/common';
+import { Button, Card, Icon, Text, Touchable } from '../../../components/common';
 import { announce } from '../../../components/feedback/snack';
 import type { WorkoutTemplate } from '../../../domain/body/records';
 import { sumOf } from '../../../domain/common/lists';
@@ -33,7 +33,12 @@ export function TemplateCard({ template: { id, name, items } }: { template: Work
         style={[arrange.fill, styles.words]}
       >
         <View>
-          <Text kind="heading">{name}</Text>
+          <View style={arrange.tightRow}>
+            <Text kind="button" style={arrange.shrink}>
+              {name}
+            </Text>
+            <Icon name="chevron-forward" size={16} color="muted" />
+          </View>
           <Text kind="chip" color="accent">
             {size}
           </Text>
