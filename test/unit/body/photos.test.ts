@@ -20,7 +20,7 @@ async function phoneWithPhoto() {
     photos,
     keeper,
     entry,
-    edit: (typed, photoName, picked = undefined) =>
+    amend: (typed, photoName, picked = undefined) =>
       saveEntry(keeper, entryForm(phone, typed, { id: entry().id, photoName }), picked),
     async filesOnceSaved() {
       await phone.store.saver.flush();
@@ -30,25 +30,25 @@ async function phoneWithPhoto() {
 }
 
 test('a photo stays through an edit, and its file goes when it is replaced or removed', async () => {
-  const { entry, edit, filesOnceSaved } = await phoneWithPhoto();
-  await edit({ weightKg: '81' }, entry().photoName);
+  const { entry, amend, filesOnceSaved } = await phoneWithPhoto();
+  await amend({ weightKg: '81' }, entry().photoName);
   expect(await filesOnceSaved()).toEqual([[entry().photoName, FIRST]]);
-  await edit({}, null, SECOND);
+  await amend({}, null, SECOND);
   expect(await filesOnceSaved()).toEqual([[entry().photoName, SECOND]]);
-  await edit({}, null);
+  await amend({}, null);
   expect(await filesOnceSaved()).toEqual([]);
 });
 
 test('a refused edit keeps the old photo and leaves no new file', async () => {
-  const { entry, edit, filesOnceSaved } = await phoneWithPhoto();
-  expect((await edit({ weightKg: '935' }, null, SECOND)).refused).toBe('unlikelyAmount');
+  const { entry, amend, filesOnceSaved } = await phoneWithPhoto();
+  expect((await amend({ weightKg: '935' }, null, SECOND)).refused).toBe('unlikelyAmount');
   expect(await filesOnceSaved()).toEqual([[entry().photoName, FIRST]]);
 });
 
 test('a photo that cannot be written changes nothing', async () => {
-  const { photos, entry, edit, filesOnceSaved } = await phoneWithPhoto();
+  const { photos, entry, amend, filesOnceSaved } = await phoneWithPhoto();
   vi.spyOn(photos, 'writeBytes').mockRejectedValue(new Error('disk full'));
-  expect((await edit({ weightKg: '81' }, null, SECOND)).refused).toBe('photoNotKept');
+  expect((await amend({ weightKg: '81' }, null, SECOND)).refused).toBe('photoNotKept');
   expect([entry().weightKg, await filesOnceSaved()]).toEqual([80, [[entry().photoName, FIRST]]]);
 });
 

@@ -245,7 +245,7 @@ export const body = {
 } as const;
 
 export const bodyRefusals = {
-  unlikelyAmount: 'Enter {{min, number}} to {{max, number}} {{unit}}.',
+  unlikelyAmount: 'Enter {{min}} to {{max}} {{unit}}.',
   entryInFuture: 'Choose today or an earlier day.',
   nothingMeasured: 'Enter at least one value, or add a photo.',
   photoNotKept: 'The photo could not be saved. Free some space and try again.',

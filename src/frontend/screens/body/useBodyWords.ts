@@ -1,4 +1,4 @@
-import type { LoggedSet, Metric, TemplateItem } from '../../domain/body/records';
+import type { LoggedSet, Metric } from '../../domain/body/records';
 import { AMOUNT_DECIMALS, type Unit, changeInUnit, fieldText, inUnit, unitOf } from '../../domain/body/units';
 import { useSelect } from '../../hooks/useSelect';
 import { t } from '../../i18n';

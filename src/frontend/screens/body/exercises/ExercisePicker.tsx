@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button, FieldNote, Loading, TickMark } from '../../../components/common';
 import { Sheet } from '../../../components/sheets';
@@ -11,8 +11,7 @@ import { explain } from '../../../i18n/explain';
 import { arrange } from '../../../theme';
 import { ExerciseFilters, NoExerciseFound } from './ExerciseFilters';
 import { ExerciseRow } from './ExerciseRow';
-import { ANY_EXERCISE, type ExerciseQuery, findExercises } from './findExercises';
-import { useLibrary } from './useLibrary';
+import { useExerciseSearch } from './useExerciseSearch';
 
 interface ExercisePickerProps {
   /** How many exercises the workout has already. */
@@ -24,17 +23,12 @@ interface ExercisePickerProps {
 function PickerSheet({ count, onAdd, onClose }: ExercisePickerProps & { onClose: () => void }): ReactNode {
   const navigation = useNavigation();
   const isInFront = useIsFocused();
-  const library = useLibrary();
+  const { query, setQuery, found, isLoading } = useExerciseSearch();
   const list = useRef<FlatList<Exercise>>(null);
-  const [query, setQuery] = useState(ANY_EXERCISE);
   const [chosen, setChosen] = useState<readonly Exercise[]>([]);
-  const found = findExercises(library ?? [], query);
   const tooMany = checkRoomFor(count + chosen.length);
 
-  function search(changed: ExerciseQuery): void {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-    setQuery(changed);
-  }
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, found.length]);
 
   // It steps aside for the exercise editor, and comes back with the same search and ticks.
   if (!isInFront) return null;
@@ -57,14 +51,14 @@ function PickerSheet({ count, onAdd, onClose }: ExercisePickerProps & { onClose:
   return (
     <Sheet holdsList title={t('body.template.addExercises')} footer={footer} onClose={onClose}>
       <View style={arrange.stack}>
-        <ExerciseFilters query={query} onChange={search} />
+        <ExerciseFilters query={query} onChange={setQuery} />
       </View>
       <FlatList
         ref={list}
         data={found}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={library ? noMatch : <Loading />}
+        ListEmptyComponent={isLoading ? <Loading /> : noMatch}
         renderItem={({ item }) => (
           <ExerciseRow
             exercise={item}
