@@ -3,7 +3,6 @@ import {
   checkbox,
   expect,
   expectLevelBar,
-  goBack,
   openApp,
   restartApp,
   setInFront,

@@ -6,7 +6,7 @@ test('achievements, past weeks and the XP history open from Home', async () => {
   await press('Achievements');
   expect(screen.getByText('Weekly challenge · 3 days left')).toBeOnTheScreen();
   await press('Finisher');
-  expect(screen.getByText('Complete 25 tasks.')).toBeOnTheScreen();
+  expect(screen.getByText('Complete 25 tasks')).toBeOnTheScreen();
   await press('Close');
   await press('See all past weeks');
   expect(screen.getByText('Win rate')).toBeOnTheScreen();

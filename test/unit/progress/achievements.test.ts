@@ -87,7 +87,7 @@ describe('unlocking', () => {
     phone.act('task/delete', { id: deleted });
     move(phone, reopened, 'todo');
     expect([countOf(phone, 'tasks25'), countOf(phone, 'highTasks30')]).toEqual([23, 2]);
-    expect(nearestAchievements(phone.state).map(({ code }) => code)).toEqual(['tasks25', 'level5', ,]);
+    expect(nearestAchievements(phone.state).map(({ code }) => code)).toEqual(['tasks25', 'level5']);
     finishTasks(phone, 2);
     expect([phone.xp, unlockedCodes(phone)]).toEqual([360, ['tasks25']]);
   });

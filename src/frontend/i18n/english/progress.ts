@@ -125,7 +125,7 @@ export const progress = {
     bar: 'Level after completing',
     reachesLevel: 'Reaches level {{level}}',
     meetsGoal: 'Meets today’s goal',
-    towardsGoal: 'Today {{xp}} of {{goal}} XP',
+    towardsGoal: 'Takes today to {{xp}} XP',
     challenge: '{{goal}} · weekly challenge {{step}}',
     unlocks: 'Unlocks {{name}}',
     unlockShare: '{{xp}} of that XP, and +{{respect}} Respect',

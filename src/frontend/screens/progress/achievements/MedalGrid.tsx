@@ -38,6 +38,10 @@ function MedalTile({
   );
 }
 
+/** Four medals make two rows of two, and leave none alone under three. */
+const evenColumns = (count: number, fit: number): number =>
+  [6, 4, 3, 2].find((columns) => columns <= fit && count % columns === 0) ?? fit;
+
 interface MedalGridProps {
   title: string;
   /** The heading says how many of these are unlocked. */
@@ -51,7 +55,8 @@ export function MedalGrid({ title, achievements, highlights, onOpen }: MedalGrid
   const formats = useFormats();
   const room = useRoomForText();
   const unlocked = useSelect((state) => unlockedCount(state, achievements));
-  const columns = room < extent.narrow ? 2 : room < extent.column ? 3 : 6;
+  const fit = room < extent.narrow ? 2 : room < extent.column ? 3 : 6;
+  const columns = highlights ? fit : evenColumns(achievements.length, fit);
   // Rounded down, so that a row of thirds can never add up to more than the row.
   const width = `${Math.floor(1e4 / columns) / 100}%` as const;
   return (

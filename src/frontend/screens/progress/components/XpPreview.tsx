@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { previewCompletion } from '../../../application/selectors/completionPreview';
-import { levelOf, todaysGoal, todaysXp } from '../../../application/selectors/rewards';
+import { levelOf, todaysXp } from '../../../application/selectors/rewards';
 import { Divider, HeroCard, Icon, type IconName, ProgressBar, Text } from '../../../components/common';
 import type { Achievement } from '../../../domain/progress/catalogue';
 import { ACHIEVEMENT_REWARD } from '../../../domain/progress/respect';
@@ -74,10 +74,9 @@ export function XpPreview({ taskId }: { taskId: string }): ReactNode {
     previewCompletion(state, taskId),
   );
   const earnedToday = useSelect(todaysXp);
-  const goal = useSelect(todaysGoal);
   const goalWords = meetsGoal
     ? t('progress.preview.meetsGoal')
-    : t('progress.preview.towardsGoal', { xp: formats.number(earnedToday + xp), goal: formats.number(goal) });
+    : t('progress.preview.towardsGoal', { xp: formats.number(earnedToday + xp) });
   const caption = challengeStep
     ? t('progress.preview.challenge', {
         goal: goalWords,
