@@ -1,7 +1,7 @@
 export const community = {
   title: 'Community',
   offline: 'You’re offline. Posting and reacting need a connection.',
-  offlineWithFeed: 'You’re offline. This is the feed as you last saw it.',
+  offlineWithFeed: 'You’re offline, so this is the feed as you last saw it. Posting and reacting are off.',
   habits: '{{count, number}} habits',
   habits_one: '1 habit',
   tasks: '{{count, number}} tasks',
@@ -65,8 +65,8 @@ export const community = {
     discarded: 'Draft discarded',
   },
   signIn: {
-    returning: { tab: 'Sign in', send: 'Sign in' },
-    joining: { tab: 'Join', send: 'Create account' },
+    returning: { greeting: 'Welcome back', tab: 'Sign in', send: 'Sign in' },
+    joining: { greeting: 'Join the community', tab: 'Join', send: 'Create account' },
     email: 'E-mail',
     password: 'Password',
     passwordHint: 'At least {{min}} characters.',
@@ -77,7 +77,7 @@ export const community = {
     forgot: 'Forgot your password?',
     google: 'Continue with Google',
     apple: 'Continue with Apple',
-    orEmail: 'or by e-mail',
+    or: 'or',
     chooseNickname: 'Choose a nickname',
     notBackup:
       'An account is for Community only, and is not a backup. Your habits, tasks, body and money stay on this phone.',

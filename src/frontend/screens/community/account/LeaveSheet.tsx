@@ -3,7 +3,7 @@ import { closeAccount, signOut } from '../../../application/community/account';
 import { announce } from '../../../components/feedback/snack';
 import { ConfirmSheet } from '../../../components/sheets';
 import { t } from '../../../i18n';
-import { Obstacle } from '../components/SendButton';
+import { Obstacle } from '../components/Obstacle';
 import { useErrand } from '../hooks/useErrand';
 import { useOnline } from '../hooks/useOnline';
 

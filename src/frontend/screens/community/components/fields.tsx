@@ -1,21 +1,23 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { NICKNAME_LENGTH, PASSWORD_LENGTH } from '../../../../contract/limits';
 import { Field, type FieldProps, IconButton } from '../../../components/common';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
 
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+/** Takes the focus with its error, which scrolls both into view on a small screen. */
+function AccountField({ ref, ...field }: FieldProps): ReactNode {
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput);
+  useEffect(() => {
+    if (field.error) input.current?.focus();
+  }, [field.error]);
+  return <Field ref={input} autoCapitalize="none" autoCorrect={false} {...field} />;
+}
 
 export function EmailField(field: Partial<FieldProps>): ReactNode {
   return (
-    <Field
-      {...AS_TYPED}
-      label={t('community.signIn.email')}
-      inputMode="email"
-      autoComplete="email"
-      {...field}
-    />
+    <AccountField label={t('community.signIn.email')} inputMode="email" autoComplete="email" {...field} />
   );
 }
 
@@ -31,8 +33,7 @@ export function PasswordField({ isNew, ...field }: Partial<FieldProps> & { isNew
     />
   );
   return (
-    <Field
-      {...AS_TYPED}
+    <AccountField
       label={t('community.signIn.password')}
       hint={isNew ? t('community.signIn.passwordHint', PASSWORD_LENGTH) : undefined}
       autoComplete={isNew ? 'new-password' : 'current-password'}
@@ -45,8 +46,7 @@ export function PasswordField({ isNew, ...field }: Partial<FieldProps> & { isNew
 
 export function NicknameField(field: Partial<FieldProps>): ReactNode {
   return (
-    <Field
-      {...AS_TYPED}
+    <AccountField
       label={t('community.signIn.nickname')}
       hint={t('community.signIn.nicknameHint', NICKNAME_LENGTH)}
       autoComplete="off"

@@ -44,6 +44,13 @@ export function PlatformSignIn({ onSignedIn }: { onSignedIn: () => void }): Reac
 
   return (
     <>
+      <View style={arrange.row}>
+        {rule}
+        <Text kind="caption" color="muted">
+          {t('community.signIn.or')}
+        </Text>
+        {rule}
+      </View>
       {platformIdentity.provider === 'apple' ? (
         <AppleAuthenticationButton
           buttonType={AppleAuthenticationButtonType.CONTINUE}
@@ -63,13 +70,6 @@ export function PlatformSignIn({ onSignedIn }: { onSignedIn: () => void }): Reac
         />
       )}
       {errand.failure && <Obstacle failure={errand.failure} />}
-      <View style={arrange.row}>
-        {rule}
-        <Text kind="caption" color="muted">
-          {t('community.signIn.orEmail')}
-        </Text>
-        {rule}
-      </View>
       {newcomer && (
         <NewcomerSheet proof={newcomer} onJoined={onSignedIn} onClose={() => setNewcomer(undefined)} />
       )}

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { join, signIn } from '../../../application/community/signIn';
-import { Banner, Button, Segments } from '../../../components/common';
+import { Button, HeroCard, Segments, Text } from '../../../components/common';
 import { useForm } from '../../../components/form/useForm';
 import { FormBody, Screen } from '../../../components/layout';
 import { t } from '../../../i18n';
-import { arrange } from '../../../theme';
 import { EmailField, PasswordField } from '../components/fields';
 import { SendButton } from '../components/SendButton';
 import { useErrand } from '../hooks/useErrand';
@@ -37,18 +36,16 @@ export function SignInScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      title={t('community.title')}
-      actions={
-        <SendButton
-          errand={errand}
-          label={t(`community.signIn.${mode}.send`)}
-          onPress={submit}
-          style={arrange.fill}
-        />
-      }
-    >
+    <Screen title={t('community.title')}>
       <FormBody>
+        <HeroCard>
+          <Text role="heading" aria-level={2} kind="heading">
+            {t(`community.signIn.${mode}.greeting`)}
+          </Text>
+          <Text kind="caption" color="onHero">
+            {t('community.signIn.notBackup')}
+          </Text>
+        </HeroCard>
         <Segments
           equalWidths
           role="tab"
@@ -57,8 +54,6 @@ export function SignInScreen(): ReactNode {
           value={mode}
           onChange={switchTo}
         />
-        <Banner icon="phone-portrait-outline" text={t('community.signIn.notBackup')} />
-        <PlatformSignIn onSignedIn={leave} />
         <EmailField
           {...form.field('email')}
           enterKeyHint="next"
@@ -72,9 +67,9 @@ export function SignInScreen(): ReactNode {
           enterKeyHint={isNew ? 'done' : 'go'}
           onSubmitEditing={isNew ? undefined : submit}
         />
-        {isNew ? (
-          <NewcomerFields form={form} />
-        ) : (
+        {isNew && <NewcomerFields form={form} />}
+        <SendButton errand={errand} label={t(`community.signIn.${mode}.send`)} onPress={submit} />
+        {!isNew && (
           <Button
             small
             look="quiet"
@@ -82,6 +77,7 @@ export function SignInScreen(): ReactNode {
             onPress={() => navigation.navigate('PasswordReset', { email: form.values.email })}
           />
         )}
+        <PlatformSignIn onSignedIn={leave} />
       </FormBody>
     </Screen>
   );
