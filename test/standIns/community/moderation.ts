@@ -26,6 +26,7 @@ export const moderationCalls = {
   moderate(visit: Visit, postId: number, verdict: Verdict) {
     demandModerator(visit);
     const post = postById(visit, postId);
+    if (verdict === 'keep' && memberById(visit, post.authorUid).suspended) turnDown('notFound');
     for (const judged of verdict === 'suspend' ? suspend(visit, post.authorUid) : [post]) {
       judged.state = verdict === 'keep' ? 'visible' : 'hidden';
       for (const report of judged.reports) report.isSettled = true;
