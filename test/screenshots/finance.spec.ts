@@ -68,6 +68,7 @@ test('budget and goals', async ({ page }) => {
   await capture(page, 'finance-envelope');
   await button(page, 'Put it here').click();
   await button(page, 'Save').click();
+  await button(page, 'Mark planned').click();
   await capture(page, 'finance-planned', shown(page, 'Left to assign'));
   await tab(page, 'Goals').click();
   await capture(page, 'finance-goals');

@@ -17,11 +17,6 @@ export async function enter(page, opener, fields, beforeSaving = undefined) {
   await button(page, 'Save').click();
 }
 
-export async function pickDay(page, row, day) {
-  await button(page, row).click();
-  await button(page.getByRole('dialog'), new RegExp(` ${day}`)).click();
-}
-
 /** The large amount at the top of a page. */
 export const expectFigure = (page, caption, amount) =>
   expect(page.getByRole('heading', { name: caption })).toHaveAccessibleName(`${caption}, ${amount}`);

@@ -48,7 +48,11 @@ test('an account with history is closed once empty, and no money hides in it', a
   wallet.act('transaction/save', { kind: 'transfer', amount: '990', toId: cash });
   wallet.act('account/remove', { id });
   const [closed] = wallet.state.accounts;
-  expect([closed.closed, isInUse(wallet.state, closed), usualAccountId(wallet.state)]).toEqual([true, false, cash]);
+  expect([closed.closed, isInUse(wallet.state, closed), usualAccountId(wallet.state)]).toEqual([
+    true,
+    false,
+    cash,
+  ]);
 
   wallet.act('transaction/delete', { id: lunch });
   expect([isInUse(wallet.state, closed), wallet.safe()]).toEqual([true, 1000_00]);

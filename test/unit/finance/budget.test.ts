@@ -32,16 +32,19 @@ test.each([
   ['weekly', ['2027-02-07', '2027-02-14', '2027-02-21']],
   ['fortnightly', ['2027-02-14', '2027-02-28', '2027-03-14']],
   ['monthly', ['2027-02-28', '2027-03-31', '2027-04-30']],
-])('%s pay moves on from 31 January, and saving the plan again shifts nothing', async (frequency, paydays) => {
-  const wallet = await openWallet();
-  wallet.act('incomePlan/save', { frequency, nextPayday: '2027-01-31' });
-  for (const nextPayday of paydays) {
-    wallet.goTo(wallet.state.incomePlan.nextPayday);
-    wallet.act('payday/receive', { amount: '2000' });
-    expect(wallet.state.incomePlan.nextPayday).toBe(nextPayday);
-    wallet.act('incomePlan/save', { frequency, nextPayday });
-  }
-});
+])(
+  '%s pay moves on from 31 January, and saving the plan again shifts nothing',
+  async (frequency, paydays) => {
+    const wallet = await openWallet();
+    wallet.act('incomePlan/save', { frequency, nextPayday: '2027-01-31' });
+    for (const nextPayday of paydays) {
+      wallet.goTo(wallet.state.incomePlan.nextPayday);
+      wallet.act('payday/receive', { amount: '2000' });
+      expect(wallet.state.incomePlan.nextPayday).toBe(nextPayday);
+      wallet.act('incomePlan/save', { frequency, nextPayday });
+    }
+  },
+);
 
 test('early pay is dated today, and a second tap records nothing', async () => {
   const wallet = await openWallet('0', { at: '2027-01-22' });
@@ -86,7 +89,9 @@ test('a new envelope takes in this month’s expenses of its name, which no othe
   wallet.spend('20', { category: 'food' });
   wallet.spend('30', { category: 'Food', date: '2026-12-30' });
   wallet.act('envelope/save');
-  expect(['2026-12', '2027-01'].map((month) => envelopesIn(wallet.state, month)[0].spent)).toEqual([0, 20_00]);
+  expect(['2026-12', '2027-01'].map((month) => envelopesIn(wallet.state, month)[0].spent)).toEqual([
+    0, 20_00,
+  ]);
   expect(wallet.attempt('envelope/save', { name: ' FOOD' }).refused).toBe('envelopeExists');
 });
 

@@ -73,10 +73,16 @@ async function live(steps, afterEach = undefined) {
 test('balances and savings are the opening amounts plus income less expenses to date', async () => {
   function recount(wallet) {
     const { accounts, financeGoals, today } = wallet.state;
-    const total = (type) => sumOf(wallet.rows(), (row) => (row.type === type && row.date <= today ? row.amount : 0));
-    const opening = sumOf([...accounts, ...financeGoals], (each) => each.openingBalance ?? each.openingAmount);
+    const total = (type) =>
+      sumOf(wallet.rows(), (row) => (row.type === type && row.date <= today ? row.amount : 0));
+    const opening = sumOf(
+      [...accounts, ...financeGoals],
+      (each) => each.openingBalance ?? each.openingAmount,
+    );
     const savings = financeGoals.filter(({ closed }) => !closed).map(({ id }) => wallet.saved(id));
-    expect(totalBalance(wallet.state) + sumOf(savings, Number)).toBe(opening + total('income') - total('expense'));
+    expect(totalBalance(wallet.state) + sumOf(savings, Number)).toBe(
+      opening + total('income') - total('expense'),
+    );
     expect(savings.filter((saved) => saved < 0)).toEqual([]);
   }
   await fc.assert(fc.asyncProperty(lives, async (steps) => void (await live(steps, recount))));

@@ -23,7 +23,9 @@ test('a corrected payment still pays its bill, and outlives it', async () => {
   const wallet = await openWallet();
   const id = wallet.act('bill/save');
   const payment = wallet.act('bill/pay', { id, amount: '200' });
-  expect(wallet.attempt('transaction/save', { id: payment, amount: '200', date: '2027-01-09' }).refused).toBe('cannotPostdate');
+  expect(wallet.attempt('transaction/save', { id: payment, amount: '200', date: '2027-01-09' }).refused).toBe(
+    'cannotPostdate',
+  );
   wallet.spend('210', { id: payment });
   expect(wallet.safe()).toBe(790_00);
   wallet.act('bill/delete', { id });

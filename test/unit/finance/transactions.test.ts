@@ -6,7 +6,9 @@ import { findTransactions } from '../../../src/frontend/domain/finance/search';
 import { openWallet } from './wallet';
 
 const notesFound = ({ state }, search) =>
-  findTransactions(state, { query: '', month: null, currency: 'USD', limit: 99, ...search }).map(({ note }) => note);
+  findTransactions(state, { query: '', month: null, currency: 'USD', limit: 99, ...search }).map(
+    ({ note }) => note,
+  );
 
 test('a transfer is neither income nor spending', async () => {
   const wallet = await openWallet();
@@ -22,8 +24,12 @@ test('a transfer is neither income nor spending', async () => {
 test('a transfer needs two different ends, one of them an account', async () => {
   const wallet = await openWallet();
   const [fromId, toId] = ['Bike', 'Boat'].map((name) => wallet.act('financeGoal/save', { name, saved: '9' }));
-  const transfer = (ends) => wallet.attempt('transaction/save', { kind: 'transfer', amount: '5', ...ends }).refused;
-  expect([transfer({ toId: wallet.accountId }), transfer({ fromId, toId })]).toEqual(['sameEnds', 'goalToGoal']);
+  const transfer = (ends) =>
+    wallet.attempt('transaction/save', { kind: 'transfer', amount: '5', ...ends }).refused;
+  expect([transfer({ toId: wallet.accountId }), transfer({ fromId, toId })]).toEqual([
+    'sameEnds',
+    'goalToGoal',
+  ]);
 });
 
 test('a transaction dated ahead counts from its day', async () => {

@@ -68,10 +68,25 @@ test.each([
   expect(read(text, locale, currency)).toBe(code);
 });
 
-test.each(['€5', '5k', '1e3', '0x10', '10²', '1½', '1.2.3', '1,2,3', '12 50', '1,23.45', '--5', '-$-5', '5-', '2+2', '.', '-', 'NaN'])(
-  '%j is no number',
-  (text) => expect(read(text, 'en-US', 'USD')).toBe('notANumber'),
-);
+test.each([
+  '€5',
+  '5k',
+  '1e3',
+  '0x10',
+  '10²',
+  '1½',
+  '1.2.3',
+  '1,2,3',
+  '12 50',
+  '1,23.45',
+  '--5',
+  '-$-5',
+  '5-',
+  '2+2',
+  '.',
+  '-',
+  'NaN',
+])('%j is no number', (text) => expect(read(text, 'en-US', 'USD')).toBe('notANumber'));
 
 test('a huge paste is refused', () => {
   expect(read('9'.repeat(100_000), 'en-US', 'USD')).toBe('amountTooLarge');
@@ -95,32 +110,46 @@ test('amounts are written with a true minus, and zero with no sign', () => {
 });
 
 test('the sign button turns any typed sign around', () => {
-  expect(['300', '-300', '−300', '+300', ''].map(withOppositeSign)).toEqual(['-300', '300', '300', '-300', '-']);
+  expect(['300', '-300', '−300', '+300', ''].map(withOppositeSign)).toEqual([
+    '-300',
+    '300',
+    '300',
+    '-300',
+    '-',
+  ]);
 });
 
 test('a share reads 100% only when nothing is missing', () => {
-  expect([percentOf(99999, 100000), percentOf(7, 5), percentOf(5, 0), percentOf(0, 0)]).toEqual([99, 100, 100, 0]);
+  expect([percentOf(99999, 100000), percentOf(7, 5), percentOf(5, 0), percentOf(0, 0)]).toEqual([
+    99, 100, 100, 0,
+  ]);
 });
 
-const LOCALES = 'en-US en-IN en-ZA de-DE de-CH de-AT fr-FR fr-CH es-ES pt-BR nl-NL sv-SE pl-PL tr-TR ru-RU ja-JP he-IL ar-EG ar-KW fa-IR bn-BD my-MM';
+const LOCALES =
+  'en-US en-IN en-ZA de-DE de-CH de-AT fr-FR fr-CH es-ES pt-BR nl-NL sv-SE pl-PL tr-TR ru-RU ja-JP he-IL ar-EG ar-KW fa-IR bn-BD my-MM';
 
 describe.each(LOCALES.split(' '))('in %s', (locale) => {
-  test.each(['JPY', 'USD', 'EUR', 'CHF', 'KWD'])('every written %s amount reads back the same', (currency) => {
-    const money = formatFor(locale, currency);
-    const marks = money.marks();
-    const limit = largestAmount(currency);
-    const amounts = fc.oneof(...[999, 999_999, limit].map((max) => fc.integer({ min: -max, max })));
-    fc.assert(
-      fc.property(amounts, (amount) => {
-        for (const text of [money.format(amount), money.signed(amount), money.typed(amount)])
-          expect(parseMoney(text, currency, marks), text).toBe(amount);
-      }),
-      { examples: [[0], [1000], [100_000], [1_000_000], [limit]] },
-    );
-  });
+  test.each(['JPY', 'USD', 'EUR', 'CHF', 'KWD'])(
+    'every written %s amount reads back the same',
+    (currency) => {
+      const money = formatFor(locale, currency);
+      const marks = money.marks();
+      const limit = largestAmount(currency);
+      const amounts = fc.oneof(...[999, 999_999, limit].map((max) => fc.integer({ min: -max, max })));
+      fc.assert(
+        fc.property(amounts, (amount) => {
+          for (const text of [money.format(amount), money.signed(amount), money.typed(amount)])
+            expect(parseMoney(text, currency, marks), text).toBe(amount);
+        }),
+        { examples: [[0], [1000], [100_000], [1_000_000], [limit]] },
+      );
+    },
+  );
 });
 
 test.each(['en-US', 'de-DE', 'ar-EG'])('in %s, the sign of every currency is understood', (locale) => {
-  const misread = CURRENCIES.filter(({ code }) => read(formatFor(locale, code).format(-1234560), locale, code) !== -1234560);
+  const misread = CURRENCIES.filter(
+    ({ code }) => read(formatFor(locale, code).format(-1234560), locale, code) !== -1234560,
+  );
   expect(misread).toEqual([]);
 });

@@ -3,9 +3,10 @@ import { allRows } from '../../../src/frontend/domain/common/byMonth';
 import { withId } from '../../../src/frontend/domain/finance/lookup';
 import { safeToSpend } from '../../../src/frontend/domain/finance/safeToSpend';
 import { balanceOf, savedIn } from '../../../src/frontend/domain/finance/totals';
+import { createMoneyFormat } from '../../../src/frontend/domain/money/moneyFormat';
 import { startPhone } from '../../support/phone';
 
-const marks = { decimal: '.', group: ',', signs: ['$'] };
+const marks = createMoneyFormat('en-US', { decimal: '.', group: ',' }, 'USD').marks();
 
 /** A phone with one account. Its forms take dollars as typed, and its figures are in cents. */
 export async function openWallet(balance = '1000', options = {}) {
@@ -15,15 +16,36 @@ export async function openWallet(balance = '1000', options = {}) {
 
   const blankForms = ({ today }) => ({
     'account/save': { name: 'Cash', kind: 'cash', balance: '0' },
-    'transaction/save': { kind: 'expense', fromId: accountId, toId: '', category: '', envelopeId: null, date: today, note: '' },
+    'transaction/save': {
+      kind: 'expense',
+      fromId: accountId,
+      toId: '',
+      category: '',
+      envelopeId: null,
+      date: today,
+      note: '',
+    },
     'bill/save': { name: 'Rent', amount: '200', dueDay: '20', envelopeId: null },
     'envelope/save': { name: 'Food', allocated: '300' },
     'incomePlan/save': { expectedAmount: '2000', frequency: 'monthly', nextPayday: '2027-01-25' },
     'payday/receive': { payday: phone.state.incomePlan?.nextPayday, category: 'Salary' },
-    'financeGoal/save': { name: 'Bike', target: '1000', saved: '', frequency: 'off', amount: '50', nextRun: today },
+    'financeGoal/save': {
+      name: 'Bike',
+      target: '1000',
+      saved: '',
+      frequency: 'off',
+      amount: '50',
+      nextRun: today,
+    },
   });
   phone.attempt = (type, form = {}) =>
-    attempt(type, { marks, accountId, month: monthOf(phone.state.today), ...blankForms(phone.state)[type], ...form });
+    attempt(type, {
+      marks,
+      accountId,
+      month: monthOf(phone.state.today),
+      ...blankForms(phone.state)[type],
+      ...form,
+    });
 
   return Object.assign(phone, {
     accountId,

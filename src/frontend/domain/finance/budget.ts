@@ -48,7 +48,9 @@ export function envelopesIn(books: Books, month: Month): EnvelopeStanding[] {
 
 /** The latest earlier budget's amounts, for the envelopes that have none yet in a month that is not over. */
 export function offerFor(books: Books, month: Month): { from: Month; allocations: Allocation[] } | undefined {
-  const from = monthsOf(books.budgets).findLast((each) => each < month);
+  const from = monthsOf(books.budgets).findLast(
+    (each) => each < month && budgetOf(books, each).allocations.length > 0,
+  );
   if (!from || month < monthOf(books.today)) return undefined;
   const open = stillOpen(books.envelopes);
   const made = budgetOf(books, month).allocations;

@@ -1,6 +1,8 @@
 import { type Day, addDays } from '../calendar/day';
 import { addMonths, dayIn, monthOf } from '../calendar/month';
+import { sumOf } from '../common/lists';
 import type { Money } from '../money/money';
+import { transactionsFrom } from './history';
 import type { Books, FinanceGoal } from './records';
 import { daysInRhythm } from './rhythm';
 import { savedIn } from './totals';
@@ -18,18 +20,23 @@ export const stillNeeded = (books: Books, goal: FinanceGoal): Money =>
 export const runAmount = (books: Books, goal: FinanceGoal): Money =>
   Math.min(goal.auto?.amount ?? 0, stillNeeded(books, goal));
 
+function plannedRuns(goal: FinanceGoal, needed: Money, lastDay: Day): ComingContribution[] {
+  const { auto } = goal;
+  if (!auto) return [];
+  return daysInRhythm(auto.nextRun, lastDay, auto)
+    .map((day, before) => ({ goal, day, amount: Math.min(auto.amount, needed - before * auto.amount) }))
+    .filter(({ amount }) => amount > 0);
+}
+
+/** After a flight west, a run that was already made can be tomorrow's again, and so is still to come. */
 export function comingContributions(books: Books, lastDay: Day): ComingContribution[] {
+  const ahead = transactionsFrom(books, monthOf(books.today)).filter(({ date }) => date > books.today);
   return books.financeGoals.flatMap((goal) => {
-    const { auto } = goal;
-    if (!auto) return [];
-    const needed = stillNeeded(books, goal);
-    return daysInRhythm(auto.nextRun, lastDay, auto)
-      .map((day, runsBefore) => ({
-        goal,
-        day,
-        amount: Math.min(auto.amount, needed - runsBefore * auto.amount),
-      }))
-      .filter(({ amount }) => amount > 0);
+    const made = ahead
+      .filter(({ toGoalId }) => toGoalId === goal.id)
+      .map(({ date, amount }) => ({ goal, day: date, amount }));
+    const needed = stillNeeded(books, goal) - sumOf(made, ({ amount }) => amount);
+    return [...made, ...plannedRuns(goal, needed, lastDay)];
   });
 }
 

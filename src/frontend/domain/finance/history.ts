@@ -1,4 +1,5 @@
-import { shardsOf } from '../common/byMonth';
+import type { Month } from '../calendar/month';
+import { monthsOf, rowsIn, shardsOf } from '../common/byMonth';
 import { memoByIdentity } from '../common/memo';
 import type { Books, Transaction } from './records';
 import { postedIn } from './totals';
@@ -13,3 +14,6 @@ const MONTHS_REMEMBERED = 3;
 /** What the forms take their defaults from, newest first. */
 export const recentTransactions = (books: Books): Transaction[] =>
   shardsOf(postedIn(books)).slice(-MONTHS_REMEMBERED).reverse().flatMap(newestFirst);
+
+export const transactionsFrom = ({ transactions }: Books, first: Month): Transaction[] =>
+  monthsOf(transactions).flatMap((month) => (month >= first ? rowsIn(transactions, month) : []));

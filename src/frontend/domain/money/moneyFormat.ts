@@ -1,4 +1,4 @@
-import type { NumberMarks } from '../text/typedNumber';
+import { type NumberMarks, plainNumerals } from '../text/typedNumber';
 import { type Money, decimalsOf } from './money';
 import { type MoneyMarks, asTyped } from './typedMoney';
 
@@ -33,9 +33,17 @@ export function createMoneyFormat(locale: string, marks: NumberMarks, currency: 
   const write = (amount: Money, digits: number): string =>
     (amount < 0 ? '−' : '') + writer(digits, 'narrowSymbol').format(Math.abs(amount) / 10 ** decimals);
 
-  // Hermes on iOS cannot format to parts, so the sign is what is left of a formatted 1.
-  const signOf = (display: 'narrowSymbol' | 'symbol'): string =>
-    writer(0, display).format(1).replace((1).toLocaleString(locale), '');
+  // Hermes on iOS cannot format to parts, so they are read off a written amount.
+  function partsOf(display: 'narrowSymbol' | 'symbol'): NumberMarks & { sign: string } {
+    const written = plainNumerals(writer(1, display).format(12_345.6));
+    const [digits = '', group = marks.group, decimal = marks.decimal] = /12(\D?)345(\D)6/.exec(written) ?? [];
+    return { group, decimal, sign: written.replace(digits, '') };
+  }
+
+  function moneyMarks(): MoneyMarks {
+    const { sign, ...besideSign } = partsOf('narrowSymbol');
+    return { ...marks, besideSign, signs: [sign, partsOf('symbol').sign] };
+  }
 
   return {
     currency,
@@ -43,6 +51,6 @@ export function createMoneyFormat(locale: string, marks: NumberMarks, currency: 
     signed: (amount) => (amount > 0 ? '+' : '') + write(amount, decimals),
     rounded: (amount) => write(amount, 0),
     typed: (amount) => (amount === undefined ? '' : asTyped(amount, currency, marks.decimal)),
-    marks: () => ({ ...marks, signs: [signOf('narrowSymbol'), signOf('symbol')] }),
+    marks: moneyMarks,
   };
 }

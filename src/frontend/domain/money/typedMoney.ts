@@ -5,6 +5,8 @@ import { LARGEST_FACE_VALUE, type Money, decimalsOf, largestAmount } from './mon
 export interface MoneyMarks extends NumberMarks {
   /** How the locale writes the currency, such as "$" and "US$". */
   signs: readonly string[];
+  /** The marks that go with a sign: Austria writes 1 000 but € 1.000. */
+  besideSign: NumberMarks;
 }
 
 export type MoneyRefusal = NumberRefusal | Refusal<'amountTooLarge'>;
@@ -23,7 +25,12 @@ function withoutCurrency(text: string, signs: readonly string[]): string {
 
 /** Reads an amount of any sign, typed or pasted: "−$1,234.50" is -123450. */
 export function parseMoney(text: string, currency: string, marks: MoneyMarks): Money | MoneyRefusal {
-  const amount = parseScaled(withoutCurrency(text, [currency, ...marks.signs]), decimalsOf(currency), marks);
+  const bare = withoutCurrency(text, [currency, ...marks.signs]);
+  const amount = parseScaled(
+    bare,
+    decimalsOf(currency),
+    bare === comparable(text) ? marks : marks.besideSign,
+  );
   const isTooLarge = isRefusal(amount)
     ? amount.refused === 'numberTooLarge'
     : Math.abs(amount) > largestAmount(currency);

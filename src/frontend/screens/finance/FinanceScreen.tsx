@@ -1,7 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { Segments } from '../../components/common';
 import { Toolbar } from '../../components/layout';
 import { t } from '../../i18n';
+import type { Routes } from '../../navigation/area';
 import { BudgetPage } from './budget/BudgetPage';
 import { GoalsPage } from './goals/GoalsPage';
 import { OverviewPage } from './overview/OverviewPage';
@@ -16,7 +18,8 @@ const PAGES = {
 const PAGE_NAMES = Object.keys(PAGES) as (keyof typeof PAGES)[];
 
 export function FinanceScreen(): ReactNode {
-  const [name, setName] = useState<keyof typeof PAGES>('overview');
+  const navigation = useNavigation<NavigationProp<Routes, 'Finance'>>();
+  const name = useRoute<RouteProp<Pick<Routes, 'Finance'>>>().params?.page ?? 'overview';
   const OpenPage = PAGES[name];
   return (
     <>
@@ -26,7 +29,7 @@ export function FinanceScreen(): ReactNode {
           label={t('finance.sections')}
           segments={PAGE_NAMES.map((value) => ({ value, label: t(`finance.tabs.${value}`) }))}
           value={name}
-          onChange={setName}
+          onChange={(page) => navigation.setParams({ page })}
         />
       </Toolbar>
       <OpenPage />

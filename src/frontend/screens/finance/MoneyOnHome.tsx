@@ -28,7 +28,7 @@ function SafeToSpendRow(): ReactNode {
       detail={detail()}
       amount={amount}
       amountKind="heading"
-      onPress={() => navigation.navigate('Tabs', { screen: 'Finance' })}
+      onPress={() => navigation.navigate('Finance', { page: 'overview' })}
     />
   );
 }

@@ -14,6 +14,8 @@ import { TransactionEditorScreen } from './transactions/TransactionEditorScreen'
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
+      /** The tab, which another tab can open at one of its pages. */
+      Finance: { page: 'overview' | 'transactions' | 'budget' | 'goals' } | undefined;
       AccountEditor: { id: string } | undefined;
       TransactionEditor: { id?: string; emptiesId?: string } | undefined;
       BillEditor: { id: string } | undefined;

@@ -26,6 +26,7 @@ export type FinanceChange<Code extends string = never> = State | FinanceRefusal<
 /** A form whose amounts are still text, with the marks of the locale they were typed in. */
 export type TypedAmounts<Field extends string> = Record<Field, string> & { marks: MoneyMarks };
 
+/** Where 0 is allowed, an empty field means 0. */
 export function readAmount<Field extends string>(
   { profile }: State,
   form: TypedAmounts<NoInfer<Field>>,
@@ -33,7 +34,8 @@ export function readAmount<Field extends string>(
   allows: 'positive' | 'zero' | 'anySign' = 'positive',
 ): Money | FinanceRefusal {
   const amount = parseMoney(form[field], profile.currency, form.marks);
-  if (isRefusal(amount)) return amount.refused === 'required' && allows === 'zero' ? 0 : { ...amount, field };
+  if (isRefusal(amount))
+    return amount.refused === 'required' && allows !== 'positive' ? 0 : { ...amount, field };
   if (allows === 'positive' && amount <= 0) return refuse('amountNotPositive', field);
   return allows === 'zero' && amount < 0 ? refuse('amountNegative', field) : amount;
 }

@@ -38,7 +38,8 @@ function runOnce(state: State, { goal, auto }: Run): State {
 
   const id = `${goal.id}-${date}`;
   const amount = runAmount(thatDay, goal);
-  if (amount === 0 || withId(rowsIn(state.transactions, monthOf(date)), id)) return movedOn();
+  if (amount === 0) return movedOn([]);
+  if (withId(rowsIn(state.transactions, monthOf(date)), id)) return movedOn();
   const account = withId(state.accounts, accountId);
   const otherSkips = auto.skippedRuns.filter((day) => day !== date);
   if (!account || balanceOf(thatDay, account) < amount) return movedOn([...otherSkips, date]);

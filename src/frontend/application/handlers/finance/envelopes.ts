@@ -1,7 +1,8 @@
 import { type Month, monthOf } from '../../../domain/calendar/month';
-import { monthsOf, putRow, rowsIn } from '../../../domain/common/byMonth';
+import { monthsOf, putRow } from '../../../domain/common/byMonth';
 import { putById } from '../../../domain/common/lists';
 import { isRefusal, refuse } from '../../../domain/common/refusal';
+import { transactionsFrom } from '../../../domain/finance/history';
 import { nameKey, stillOpen, tidyName, withId, withName } from '../../../domain/finance/lookup';
 import type { Envelope } from '../../../domain/finance/records';
 import type { Stamp, State } from '../../state';
@@ -15,15 +16,10 @@ interface EnvelopeForm extends TypedAmounts<'allocated'> {
 }
 
 /** An envelope made in mid-month takes in what was already spent under its name. */
-const gatherExpenses = (
-  { transactions }: State,
-  { id, name }: Envelope,
-  from: Month,
-): State['transactions'] =>
-  monthsOf(transactions)
-    .flatMap((month) => (month >= from ? rowsIn(transactions, month) : []))
+const gatherExpenses = (state: State, { id, name }: Envelope, from: Month): State['transactions'] =>
+  transactionsFrom(state, from)
     .filter((row) => row.type === 'expense' && !row.envelopeId && nameKey(row.category) === nameKey(name))
-    .reduce((table, row) => putRow(table, row.date, { ...row, envelopeId: id }), transactions);
+    .reduce((table, row) => putRow(table, row.date, { ...row, envelopeId: id }), state.transactions);
 
 function saveEnvelope(state: State, form: EnvelopeForm, stamp: Stamp): FinanceChange<'envelopeExists'> {
   const open = stillOpen(state.envelopes);

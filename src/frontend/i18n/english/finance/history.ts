@@ -60,3 +60,25 @@ export const reports = {
     body: 'Your first income or expense starts the monthly summary.',
   },
 } as const;
+
+/** By icon, the words that give it to a category or a bill whose name holds one of them. */
+export const iconWords = {
+  cart: 'groceries grocery food supermarket',
+  restaurant: 'eating dining restaurant restaurants lunch takeaway',
+  cafe: 'coffee cafe',
+  bus: 'transport commute bus train',
+  car: 'car fuel petrol parking taxi',
+  'bag-handle': 'shopping clothes clothing',
+  medkit: 'health pharmacy doctor dentist',
+  barbell: 'gym sport sports fitness',
+  ticket: 'fun entertainment cinema hobbies',
+  airplane: 'travel holiday holidays vacation',
+  gift: 'gift gifts presents',
+  book: 'books education school',
+  paw: 'pet pets dog cat',
+  wifi: 'internet broadband',
+  'phone-portrait': 'phone mobile',
+  flash: 'electricity energy utilities',
+  water: 'water',
+  home: 'rent mortgage home housing',
+} as const;

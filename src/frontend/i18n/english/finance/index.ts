@@ -1,4 +1,4 @@
-import { reports, transactions } from './history';
+import { iconWords, reports, transactions } from './history';
 import { accounts, bills, pay, safe } from './overview';
 import { budget, goals } from './planning';
 
@@ -35,4 +35,5 @@ export const finance = {
   budget,
   goals,
   reports,
+  iconWords,
 } as const;

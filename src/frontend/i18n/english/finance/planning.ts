@@ -43,6 +43,7 @@ export const goals = {
   target: 'Target',
   saved: 'Saved',
   savedHint: 'Money that is not in any of your accounts.',
+  correctionHint: 'A change here takes nothing from an account.',
   savedOf: 'of {{target}} · {{percent}}',
   auto: 'Automatic contribution',
   nextRun: 'Next run',

@@ -8,12 +8,12 @@ import { isDueSoon } from '../../../domain/finance/safeToSpend';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { space } from '../../../theme';
+import { iconForName } from '../iconForName';
 import { useBooks, useMoney } from '../useBooks';
 import { dueWords } from './dueWords';
 import { PayBillSheet } from './PayBillSheet';
 
 const TILES = {
-  coming: { name: 'receipt', color: 'accent' },
   overdue: { name: 'alert-circle', color: 'bad' },
   paid: { name: 'checkmark-circle', color: 'good' },
 } as const;
@@ -27,6 +27,7 @@ function BillRow({ due, onPay }: { due: DueBill; onPay: () => void }): ReactNode
   const isOverdue = dueOn < books.today;
   const isPayable = isDueSoon(books, due);
   const isPaid = !isPayable && isCleared(books, bill, addMonths(month, -1));
+  const tile = isPaid ? TILES.paid : isOverdue ? TILES.overdue : undefined;
   const status = isPaid
     ? t('finance.bills.cleared', { date: formats.date(dueOn) })
     : dueWords(dueOn, books.today, formats);
@@ -42,7 +43,7 @@ function BillRow({ due, onPay }: { due: DueBill; onPay: () => void }): ReactNode
   );
   return (
     <Row
-      leading={<IconTile {...TILES[isPaid ? 'paid' : isOverdue ? 'overdue' : 'coming']} />}
+      leading={<IconTile name={iconForName(bill.name) ?? 'receipt'} {...tile} />}
       title={bill.name}
       label={[bill.name, amount, status].join(', ')}
       detail={<Text kind="caption" color={isOverdue ? 'bad' : 'muted'}>{`${amount} · ${status}`}</Text>}

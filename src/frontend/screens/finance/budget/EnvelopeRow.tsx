@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row, Text } from '../../../components/common';
 import type { Month } from '../../../domain/calendar/month';
 import type { EnvelopeStanding } from '../../../domain/finance/budget';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
 import { MoneyBar } from '../components/MoneyBar';
+import { MoneyRow } from '../components/MoneyRow';
 import { useMoney } from '../useBooks';
 
 export function EnvelopeRow(props: EnvelopeStanding & { month: Month }): ReactNode {
@@ -14,39 +14,22 @@ export function EnvelopeRow(props: EnvelopeStanding & { month: Month }): ReactNo
   const navigation = useNavigation();
   const { format } = useMoney();
   const color = remaining < 0 ? 'bad' : undefined;
-  const detail = t('finance.budget.spentOf', { spent: format(spent), allocated: format(allocated) });
-  const amount = format(Math.abs(remaining));
-  const standing = t(remaining < 0 ? 'finance.budget.overspent' : 'finance.budget.left');
+  const openEditor = (): void => navigation.navigate('EnvelopeEditor', { id: envelope.id, month });
   return (
     <View>
-      <Row
+      <MoneyRow
         title={envelope.name}
-        detail={detail}
-        label={`${envelope.name}, ${amount} ${standing}, ${detail}`}
-        value={
-          <View style={styles.standing}>
-            <Text kind="label" tabular color={color}>
-              {amount}
-            </Text>
-            <Text kind="caption" color={color ?? 'muted'}>
-              {standing}
-            </Text>
-          </View>
-        }
-        onPress={
-          envelope.closed
-            ? undefined
-            : () => navigation.navigate('EnvelopeEditor', { id: envelope.id, month })
-        }
+        detail={t('finance.budget.spentOf', { spent: format(spent), allocated: format(allocated) })}
+        amount={Math.abs(remaining)}
+        amountColor={color}
+        caption={t(remaining < 0 ? 'finance.budget.overspent' : 'finance.budget.left')}
+        onPress={envelope.closed ? undefined : openEditor}
       />
       <View style={styles.bar}>
-        <MoneyBar part={spent} whole={allocated} color={color} />
+        <MoneyBar label={envelope.name} part={spent} whole={allocated} color={color} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  standing: { alignItems: 'flex-end' },
-  bar: { paddingHorizontal: space.lg, paddingBottom: 14 },
-});
+const styles = StyleSheet.create({ bar: { paddingHorizontal: space.lg, paddingBottom: 14 } });

@@ -28,6 +28,8 @@ interface SheetRowProps {
   sheet: (onClose: () => void) => ReactNode;
 }
 
+const LONGEST_BESIDE = 14;
+
 function SheetRow({ text, sheet, ...row }: SheetRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   function open(): void {
@@ -36,7 +38,12 @@ function SheetRow({ text, sheet, ...row }: SheetRowProps): ReactNode {
   }
   return (
     <>
-      <Row {...row} chevron value={text} onPress={open} />
+      <Row
+        {...row}
+        {...(text.length > LONGEST_BESIDE ? { detail: text } : { value: text })}
+        chevron
+        onPress={open}
+      />
       {isOpen && sheet(() => setIsOpen(false))}
     </>
   );

@@ -52,7 +52,7 @@ export function GoalCard({ goal }: { goal: FinanceGoal }): ReactNode {
             })}
           </Text>
         </View>
-        <MoneyBar thick part={saved} whole={target} color={isReached ? 'good' : undefined} />
+        <MoneyBar thick label={name} part={saved} whole={target} color={isReached ? 'good' : undefined} />
         {auto && !isReached && (
           <Text kind="caption" color="muted">
             {finish

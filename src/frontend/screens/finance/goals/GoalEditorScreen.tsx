@@ -85,7 +85,7 @@ export function GoalEditorScreen({ route }: RouteProps<'FinanceGoalEditor'>): Re
       <MoneyField
         {...form.field('saved')}
         label={t('finance.goals.saved')}
-        hint={t('finance.goals.savedHint')}
+        hint={t(id ? 'finance.goals.correctionHint' : 'finance.goals.savedHint')}
       />
       <FrequencyChoice
         title={t('finance.goals.auto')}

@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { Body } from '../../../components/layout';
-import { useSelect } from '../../../hooks/useSelect';
+import { monthOf } from '../../../domain/calendar/month';
+import { useSelect, useToday } from '../../../hooks/useSelect';
 import { AccountsSection } from '../accounts/AccountsSection';
 import { NoAccounts } from '../accounts/NoAccounts';
 import { BillsSection } from '../bills/BillsSection';
 import { SkippedNotices } from '../goals/SkippedNotices';
 import { IncomePlanSection, PaydayQuestion } from '../pay/IncomePlanSection';
+import { IncomeAndExpenses } from '../reports/MonthlyCharts';
 import { NewTransactionButton } from '../transactions/NewTransactionButton';
+import { MonthSpending } from './MonthSpending';
 import { SafeToSpendCard } from './SafeToSpendCard';
-import { ThisMonth } from './ThisMonth';
 
 export function OverviewPage(): ReactNode {
   const hasAccounts = useSelect(({ accounts }) => accounts.length > 0);
+  const month = monthOf(useToday());
   if (!hasAccounts) return <NoAccounts />;
   return (
     <>
@@ -20,9 +23,10 @@ export function OverviewPage(): ReactNode {
         <SafeToSpendCard />
         <SkippedNotices />
         <AccountsSection />
+        <MonthSpending month={month} />
         <BillsSection />
         <IncomePlanSection />
-        <ThisMonth />
+        <IncomeAndExpenses lastMonth={month} count={6} />
       </Body>
       <NewTransactionButton />
     </>

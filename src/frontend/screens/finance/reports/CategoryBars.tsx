@@ -31,7 +31,7 @@ export function CategoryBars({ month, atMost }: { month: Month; atMost?: number 
       {bars.map(({ name, amount }, index) => (
         <View key={index} style={styles.bar}>
           <MoneyLine label={categoryWords(name)} amount={amount} />
-          <MoneyBar part={amount} whole={largest} />
+          <MoneyBar label={categoryWords(name)} part={amount} whole={largest} />
         </View>
       ))}
       {bars.length === 0 && <Text color="muted">{t('finance.reports.nothingSpent')}</Text>}

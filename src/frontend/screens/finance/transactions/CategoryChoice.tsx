@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip, Chips, Field, Text } from '../../../components/common';
 import { type Filing, filingNamed, filingsFor } from '../../../domain/finance/categories';
 import { nameKey } from '../../../domain/finance/lookup';
 import { FINANCE_LIMITS } from '../../../domain/finance/records';
 import { t } from '../../../i18n';
-import { arrange } from '../../../theme';
+import { arrange, space } from '../../../theme';
 import { useBooks } from '../useBooks';
 
 const OFFERED_AT_FIRST = 5;
@@ -33,7 +33,7 @@ export function CategoryChoice({ type, value, onChange, error }: CategoryChoiceP
   );
 
   return (
-    <View style={arrange.stack}>
+    <View style={[arrange.stack, !showsAll && styles.chipsLast]}>
       <Text aria-hidden kind="chip" color="muted">
         {title}
       </Text>
@@ -75,3 +75,5 @@ export function CategoryChoice({ type, value, onChange, error }: CategoryChoiceP
     </View>
   );
 }
+
+const styles = StyleSheet.create({ chipsLast: { marginBottom: space.md } });

@@ -6,6 +6,7 @@ import type { Transaction } from '../../../domain/finance/records';
 import { endNames } from '../../../domain/finance/transfers';
 import { t } from '../../../i18n';
 import { MoneyRow } from '../components/MoneyRow';
+import { iconForName } from '../iconForName';
 import { useBooks } from '../useBooks';
 
 const INKS = {
@@ -14,23 +15,23 @@ const INKS = {
   transfer: { icon: 'low', amount: 'muted' },
 } as const;
 
-function iconOf({ type, bill, envelopeId, toAccountId }: Transaction): IconName {
+function iconOf({ type, bill, envelopeId, toAccountId }: Transaction, category: string): IconName {
   if (type === 'income') return 'arrow-down';
   if (type === 'transfer') return toAccountId ? 'swap-horizontal' : 'flag';
-  if (bill) return 'receipt';
-  return envelopeId ? 'mail' : 'pricetag';
+  return iconForName(category) ?? (bill ? 'receipt' : envelopeId ? 'mail' : 'pricetag');
 }
 
 export function TransactionRow({ transaction }: { transaction: Transaction }): ReactNode {
   const navigation = useNavigation();
   const books = useBooks();
   const { id, type, amount, note } = transaction;
+  const category = categoryOf(books, transaction);
   const ends = endNames(books, transaction);
   const place = type === 'transfer' ? t('finance.transactions.route', ends) : ends.from;
   return (
     <MoneyRow
-      leading={<IconTile name={iconOf(transaction)} color={INKS[type].icon} />}
-      title={categoryOf(books, transaction) || t(`finance.transactions.types.${type}`)}
+      leading={<IconTile name={iconOf(transaction, category)} color={INKS[type].icon} />}
+      title={category || t(`finance.transactions.types.${type}`)}
       detail={[note, place].filter(Boolean).join(' · ')}
       amount={type === 'expense' ? -amount : amount}
       amountColor={INKS[type].amount}
