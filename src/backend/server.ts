@@ -16,8 +16,9 @@ import { guardRoutes } from './http/access';
 import type { Api } from './http/api';
 import { backgroundOf } from './http/background';
 import { replyToError } from './http/errorReplies';
+import { hangUpWhenClosing } from './http/hangUp';
 import { readBodiesAsJson } from './http/jsonBodies';
-import { logOptions } from './http/log';
+import { RequestLog } from './http/log';
 import { describeRoutes } from './http/openApi';
 import { serviceRoutes } from './http/serviceRoutes';
 import { moderationRoutes } from './moderation/routes';
@@ -30,7 +31,8 @@ const SWEEP_EVERY_MS = 60 * 60_000;
 
 async function bareServer(settings: ServerSettings): Promise<Api> {
   const api = fastify({
-    logger: logOptions(settings.LOG_LEVEL),
+    logger: { level: settings.LOG_LEVEL },
+    logController: new RequestLog(),
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -43,14 +45,12 @@ async function bareServer(settings: ServerSettings): Promise<Api> {
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(replyToError);
   api.setNotFoundHandler((request, reply) => replyToError(new Failure('notFound'), request, reply));
-  api.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header('cache-control', 'no-store');
-    // A connection kept alive would hold up a server that is stopping.
-    if (!api.server.listening) reply.header('connection', 'close');
-    done();
-  });
+  api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  hangUpWhenClosing(api);
 
-  await api.register(helmet);
+  await api.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { 'default-src': ["'none'"] } },
+  });
   await api.register(cors, {
     origin: settings.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -9,9 +9,10 @@ const listOf = (item: z.ZodType<string, string>): z.ZodType<string[], string> =>
 const limit = z.coerce.number('must be a whole number above 0').int().positive();
 
 export const databaseSettings = z.object({
-  DATABASE_URL: z
-    .string('must be set, like postgres://user:password@host:5432/name')
-    .regex(/^postgres(ql)?:\/\//),
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'must be set, like postgres://user:password@host:5432/name',
+  }),
 });
 
 export const serverSettings = databaseSettings

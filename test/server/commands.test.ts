@@ -1,3 +1,4 @@
+import { connect } from 'node:net';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { isOnThisComputer, plantSamples } from '../../dev/server/samples';
 import { SAMPLE_POSTS, TEST_LOGINS } from '../../dev/testLogins';
@@ -8,6 +9,8 @@ import { callerOf } from './support/callerOf';
 import { PASSWORD, joinAt, newcomer, refusal } from './support/community';
 import { launch } from './support/commands';
 import { SMTP_PASSWORD, startRelay, startSmtpServer } from './support/loopback';
+
+const PATIENTLY = { timeout: 60_000 };
 
 describe('npm run server', () => {
   let database, smtp;
@@ -39,7 +42,7 @@ describe('npm run server', () => {
 
     await guest('POST /auth/reset/request', { email });
     await expect
-      .poll(() => smtp.received, { timeout: 60_000 })
+      .poll(() => smtp.received, PATIENTLY)
       .toMatchObject([{ from: 'hello@example.com', to: [email] }]);
     const code = codeIn(smtp.received[0].message);
     const reset = await guest('POST /auth/reset/confirm', { email, code, password: PASSWORD });
@@ -54,6 +57,7 @@ describe('npm run server', () => {
     expect(await guest('POST /auth/register', newcomer())).toMatchObject(refusal('serverFault'));
 
     const { output } = await server.stop();
+    expect(output).toMatch(/"path":"\/nowhere".*"status":404/);
     expect(output).toMatch(/violates check constraint.*request failed/);
     for (const secret of [
       PASSWORD,
@@ -69,13 +73,16 @@ describe('npm run server', () => {
     }
   });
 
-  test('finishes the request in hand when told to stop', async () => {
+  test('told to stop, finishes the request in hand and waits for no silent connection', async () => {
     const server = launchServer();
-    const { call } = await joinAt(await addressOf(server));
+    const url = await addressOf(server);
+    connect(Number(new URL(url).port), '127.0.0.1');
+    const { call } = await joinAt(url);
     await withConnection(database.url, async (holder) => {
       await holder.query('begin; lock table posts');
       const held = call('GET /posts');
-      await server.printed(/"url":"\/posts"/);
+      const waiting = "select from pg_locks where relation = 'posts'::regclass and not granted";
+      await expect.poll(() => database.query(waiting), PATIENTLY).toHaveLength(1);
       void server.stop();
       await server.printed(/stopping/);
       await holder.query('commit');

@@ -73,14 +73,7 @@ export async function startServer({ env, ...given }: ServerOptions = {}) {
   }
 
   async function close() {
-    await Promise.all(
-      instances.map((api) => {
-        const closed = api.close();
-        // A browser opens connections ahead of need, and would keep the server waiting.
-        api.server.closeAllConnections();
-        return closed;
-      }),
-    );
+    await Promise.all(instances.map((api) => api.close()));
     await database.drop();
   }
 

@@ -20,16 +20,25 @@ export async function admit(tx: Queries, user: Member, time: Date): Promise<Admi
   return { token, user };
 }
 
+/** For a prepared statement, which `sessionValues` fills in. */
+export const isLiveSession = and(
+  eq(sessions.tokenHash, sql.placeholder('hash')),
+  gt(sessions.expiresAt, sql.placeholder('time')),
+);
+
+export const sessionValues = (token: string, time: Date): { hash: string; time: string } => ({
+  hash: fingerprint(token),
+  time: time.toISOString(),
+});
+
 export function sessionReader({ db, now }: Context): (token: string) => Promise<Member | undefined> {
   const query = db
     .select(memberFields)
     .from(sessions)
     .innerJoin(members, eq(members.id, sessions.memberId))
-    .where(
-      and(eq(sessions.tokenHash, sql.placeholder('hash')), gt(sessions.expiresAt, sql.placeholder('time'))),
-    )
+    .where(isLiveSession)
     .prepare('session');
-  return async (token) => (await query.execute({ hash: fingerprint(token), time: now() }))[0];
+  return async (token) => (await query.execute(sessionValues(token, now())))[0];
 }
 
 /** A sign-in in use lives on. It is written at most once a day. */

@@ -139,12 +139,15 @@ export const reactions = pgTable(
     /** A reaction that was taken back keeps its row, so giving it again earns no second Respect. */
     active: boolean().notNull(),
   },
-  (row) => [primaryKey({ columns: [row.memberId, row.postId, row.kind] }), index().on(row.postId)],
+  (row) => [
+    primaryKey({ columns: [row.memberId, row.postId, row.kind] }),
+    index().on(row.postId, row.memberId),
+  ],
 );
 
 export const reports = pgTable('reports', { memberId: ofMember('member_id'), postId: ofPost() }, (row) => [
   primaryKey({ columns: [row.memberId, row.postId] }),
-  index().on(row.postId),
+  index().on(row.postId, row.memberId),
 ]);
 
 export const blocks = pgTable(

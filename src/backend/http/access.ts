@@ -4,8 +4,11 @@ import type { Context } from '../context';
 import { Failure } from '../failure';
 import type { Api } from './api';
 
-/** A participant is a member who is not suspended. */
-type Audience = 'anyone' | 'member' | 'participant' | 'moderator';
+/**
+ * A participant is a member who is not suspended. A route for a token holder gets no `member`,
+ * and must look the token up in its own query.
+ */
+type Audience = 'anyone' | 'tokenHolder' | 'member' | 'participant' | 'moderator';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -29,13 +32,16 @@ export function guardRoutes(api: Api, context: Context): void {
     if (access === 'anyone' || request.is404) return;
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const member = token && (await memberOf(token));
+    if (!token) throw new Failure('signedOut');
+    request.token = token;
+    if (access === 'tokenHolder') return;
+
+    const member = await memberOf(token);
     if (!member) throw new Failure('signedOut');
     if (access === 'moderator' && !member.moderator) throw new Failure('notModerator');
     if (member.suspended && (access === 'participant' || access === 'moderator')) {
       throw new Failure('suspended');
     }
     request.member = member;
-    request.token = token;
   });
 }

@@ -1,10 +1,10 @@
-import { type Placeholder, type SQL, eq, sql } from 'drizzle-orm';
+import { type Column, type SQL, eq, sql } from 'drizzle-orm';
 import type { Post } from '../../contract/schemas/posts';
 import type { Queries } from '../database/connection';
 import { members, posts, reactions, reports } from '../database/tables';
 
 /** A post joined to its author, as one member sees it. PostgreSQL writes the JSON, so the feed can pass it on unread. */
-export const postJson = (viewerId: string | Placeholder): SQL<Post> => sql`(
+export const postJson = (viewerId: string | Column): SQL<Post> => sql`(
   select row_to_json(post) from (
     select
       ${posts.id},

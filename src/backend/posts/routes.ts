@@ -7,11 +7,13 @@ import {
   postSchema,
   reactionParams,
 } from '../../contract/schemas/posts';
+import { sessionValues } from '../auth/sessions';
 import type { Context } from '../context';
+import { onlyRow } from '../database/rows';
 import { type Api, NO_CONTENT } from '../http/api';
 import { fileReport } from '../moderation/reports';
 import { publishPost, revisePost } from './dailyPost';
-import { prepareFeed, readFeed } from './feed';
+import { FEED_START, prepareFeed } from './feed';
 import { setReaction } from './reactions';
 
 const config = { access: 'participant' } as const;
@@ -25,9 +27,11 @@ export function postRoutes(api: Api, context: Context): void {
   const feed = prepareFeed(context.db);
 
   api.get<{ Querystring: z.infer<typeof feedQuery>; Reply: string }>('/posts', {
+    config: { access: 'tokenHolder' },
     schema: { summary: 'Read a page of the feed', querystring: feedQuery, response: { 200: feedPageSchema } },
-    async handler({ member, query }, reply) {
-      const json = await readFeed(feed, member.id, query.cursor);
+    async handler({ token, query }, reply) {
+      const values = { ...sessionValues(token, context.now()), before: query.cursor ?? FEED_START };
+      const { json } = await feed.execute(values).then(onlyRow('signedOut'));
       return reply.type('application/json; charset=utf-8').send(json);
     },
   });

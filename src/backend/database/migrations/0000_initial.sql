@@ -98,6 +98,6 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "posts_feed" ON "posts" USING btree ("id") WHERE "posts"."state" = 'visible';--> statement-breakpoint
 CREATE INDEX "posts_queue" ON "posts" USING btree ("open_reports" DESC NULLS FIRST,"id") WHERE "posts"."open_reports" > 0;--> statement-breakpoint
-CREATE INDEX "reactions_post_id_index" ON "reactions" USING btree ("post_id");--> statement-breakpoint
-CREATE INDEX "reports_post_id_index" ON "reports" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "reactions_post_id_member_id_index" ON "reactions" USING btree ("post_id","member_id");--> statement-breakpoint
+CREATE INDEX "reports_post_id_member_id_index" ON "reports" USING btree ("post_id","member_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");
