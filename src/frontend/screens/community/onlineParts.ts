@@ -1,4 +1,5 @@
 export { BlockedMembersScreen } from './account/BlockedMembersScreen';
+export { MemberRows } from './account/MemberRows';
 export { ComposeScreen } from './compose/ComposeScreen';
 export { Feed } from './feed/Feed';
 export { ModerationScreen } from './moderation/ModerationScreen';

@@ -3,7 +3,6 @@ import type { BlockedMember } from '../../../../contract/schemas/members';
 import { BlankSlate, Button, Row, RowSlice } from '../../../components/common';
 import { Screen } from '../../../components/layout';
 import { t } from '../../../i18n';
-import { Initial } from '../components/Initial';
 import { ServerList } from '../components/ServerList';
 import { useOnline } from '../hooks/useOnline';
 import { KEYS } from '../queries/client';
@@ -23,7 +22,6 @@ function BlockedRow({ member }: { member: BlockedMember }): ReactNode {
 
   return (
     <Row
-      leading={<Initial nickname={member.nickname} />}
       title={member.nickname}
       value={
         <Button

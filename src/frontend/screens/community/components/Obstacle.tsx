@@ -14,7 +14,7 @@ interface ObstacleProps {
 export function Obstacle({ failure, whenOffline, retry }: ObstacleProps): ReactNode {
   const isOnline = useOnline();
   if (!isOnline) return <Banner icon="cloud-offline-outline" text={whenOffline ?? t('refusals.offline')} />;
-  if (!failure) return null;
+  if (!failure || failure.refused === 'offline') return null;
   const action = retry && { ...retry, label: t('common.retry') };
   return <Banner isFault icon="alert-circle-outline" text={explain(failure)} action={action} />;
 }

@@ -50,7 +50,8 @@ export function ComposeScreen(): ReactNode {
   const errand = useErrand();
   const text = useSelect((state) => postChoices(state).text);
   const mode = useSelect((state) => (todaysPost(state) ? 'editing' : 'writing'));
-  const textFailure = errand.failure?.field === 'text' ? errand.failure : undefined;
+  // Any other failure shows by the button, since a long text can push the field's own line out of view.
+  const textFailure = errand.failure?.refused === 'required' ? errand.failure : undefined;
 
   function finish(post: Post): void {
     showInFeed(client, post);

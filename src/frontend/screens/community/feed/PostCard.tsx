@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type GestureResponderEvent, Pressable } from 'react-native';
 import { REACTION_KINDS, type ReactionKind } from '../../../../contract/kinds';
 import type { Post } from '../../../../contract/schemas/posts';
 import { Chip, Chips, IconButton, type IconName, cardLook } from '../../../components/common';
@@ -53,10 +53,17 @@ interface PostCardProps {
 
 export function PostCard({ post, isOwn, onMenu }: PostCardProps): ReactNode {
   const { vibrate } = useServices();
+  const isHeld = useRef(false);
 
   function openByHolding(): void {
+    isHeld.current = true;
     vibrate('lift');
     onMenu(post);
+  }
+
+  // The menu has opened under the finger, and lifting it must not count as a tap there.
+  function endTouch(event: GestureResponderEvent): void {
+    if (isHeld.current && event.cancelable) event.preventDefault();
   }
 
   const menuButton = (
@@ -74,6 +81,8 @@ export function PostCard({ post, isOwn, onMenu }: PostCardProps): ReactNode {
       accessible={false}
       tabIndex={-1}
       onLongPress={isOwn ? undefined : openByHolding}
+      onTouchStart={() => (isHeld.current = false)}
+      onTouchEnd={endTouch}
       style={[cardLook.surface, cardLook.padded]}
     >
       <PostFace post={post} control={!isOwn && menuButton} />
