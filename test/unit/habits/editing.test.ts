@@ -1,5 +1,8 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { HABIT_GROUPS, habitsIn } from '../../../src/frontend/application/selectors/habits';
+import { addDays } from '../../../src/frontend/domain/calendar/day';
+import { isPaused } from '../../../src/frontend/domain/habits/habit';
 import { ZONES, startPhone } from '../../support/phone';
 import { MON_WED_FRI, startHabit } from './habitPhone';
 
@@ -28,10 +31,10 @@ describe('saving', () => {
   });
 
   test('a rename, or a change undone the same day, adds no schedule', async () => {
-    const { phone, id, edit, history } = await startHabit();
+    const { phone, id, revise, history } = await startHabit();
     phone.goTo('2027-01-06');
-    edit({ weekdays: MON_WED_FRI });
-    edit({ name: 'Read more' });
+    revise({ weekdays: MON_WED_FRI });
+    revise({ name: 'Read more' });
     phone.act('habit/pause', { id });
     phone.act('habit/resume', { id });
     expect(history().habit.schedules).toHaveLength(1);
@@ -83,10 +86,10 @@ describe('pausing', () => {
   });
 
   test('new weekdays keep both the pause and today’s tick', async () => {
-    const { phone, id, keep, edit, standing, statuses } = await startHabit();
+    const { phone, id, keep, revise, standing, statuses } = await startHabit();
     keep('2027-01-04', 3);
     phone.act('habit/pause', { id });
-    edit({ weekdays: MON_WED_FRI });
+    revise({ weekdays: MON_WED_FRI });
     phone.goTo('2027-01-10');
     phone.act('habit/resume', { id });
     phone.goTo('2027-01-11');
@@ -102,4 +105,31 @@ describe('pausing', () => {
     const names = HABIT_GROUPS.map((group) => habitsIn(phone.state, group).map(({ name }) => name));
     expect(names).toEqual([['Read'], ['Lift'], ['Swim']]);
   });
+});
+
+test('schedules stay in date order, and a pause stays as it was set, whatever comes between', async () => {
+  const moves = fc.constantFrom('pause', 'resume', 'tick', 'untick', 'weekdays', 'sleep', 'east', 'west');
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(moves, fc.nat(2)), { minLength: 40, maxLength: 40 }),
+      async (steps) => {
+        const { phone, id, revise, history } = await startHabit({ zone: 'Pacific/Kiritimati' });
+        let wasPaused = false;
+        for (const [move, number] of steps) {
+          if (move === 'sleep') phone.wait(86_400);
+          else if (move === 'weekdays') revise({ weekdays: MON_WED_FRI.slice(number) });
+          else if (move === 'east' || move === 'west')
+            phone.flyTo(move === 'east' ? 'Pacific/Pago_Pago' : 'Pacific/Kiritimati');
+          else if (move.endsWith('tick'))
+            phone.tick(id, addDays(phone.state.today, -number), move === 'tick');
+          else {
+            phone.act(`habit/${move}`, { id });
+            wasPaused = move === 'pause';
+          }
+          const days = history().habit.schedules.map(({ from }) => from);
+          expect([days, isPaused(history().habit)]).toEqual([[...new Set(days)].sort(), wasPaused]);
+        }
+      },
+    ),
+  );
 });

@@ -16,7 +16,7 @@ export async function startHabit({ at = '2027-01-04', zone = undefined, ...detai
     phone,
     id,
     history,
-    edit: (changes) => phone.addHabit('Read', { id, ...changes }),
+    revise: (changes) => phone.addHabit('Read', { id, ...changes }),
     statuses: (first, count) => daysFrom(first, count).map((day) => statusOn(history(), day)),
     standing() {
       const { habit, logs, today } = history();

@@ -32,10 +32,10 @@ describe.each(ZONES)('streak and strength in %s', (zone) => {
   });
 
   test('going daily leaves the weeks of three days as they were', async () => {
-    const { phone, keep, edit, standing } = await startHabit({ zone, weekdays: MON_WED_FRI });
+    const { phone, keep, revise, standing } = await startHabit({ zone, weekdays: MON_WED_FRI });
     keep('2027-01-04', 26);
     phone.goTo('2027-02-01');
-    edit({ weekdays: WEEKDAYS });
+    revise({ weekdays: WEEKDAYS });
     await phone.restart();
     expect(standing()).toEqual({ streak: 12, best: 12, percent: 72 });
   });

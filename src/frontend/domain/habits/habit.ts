@@ -65,7 +65,7 @@ export const pausedFrom = (habit: Habit, from: Day, paused = true): Habit =>
 /** A pause that is still to begin keeps its day. */
 export function withWeekdays(habit: Habit, from: Day, weekdays: readonly Weekday[]): Habit {
   const latest = latestSchedule(habit);
-  const { paused } = scheduleOn(habit, from) ?? latest;
+  const { paused } = scheduleOn(habit, from) ?? habit.schedules[0];
   const changed = withSchedule(habit, { from, weekdays, paused });
   return paused === latest.paused ? changed : pausedFrom(changed, latest.from, latest.paused);
 }

@@ -10,6 +10,8 @@ import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { arrange, extent } from '../../../theme';
 
+const LONGEST_AS_HEADING = 50;
+
 export function LinkedTask({ timer: { taskId, active, workCompleted } }: { timer: FocusTimer }): ReactNode {
   const send = useSend();
   const { vibrate } = useServices();
@@ -32,7 +34,7 @@ export function LinkedTask({ timer: { taskId, active, workCompleted } }: { timer
 
   return (
     <View style={arrange.tightStack}>
-      <Text kind="heading" centred numberOfLines={3}>
+      <Text kind={title.length > LONGEST_AS_HEADING ? 'strong' : 'heading'} centred>
         {title}
       </Text>
       {award && (

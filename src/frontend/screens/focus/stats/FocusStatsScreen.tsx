@@ -12,6 +12,11 @@ import { useFormats } from '../../../i18n/useFormats';
 import { MinutesByDay, SessionsByWeek } from './FocusCharts';
 import { LatestSessions } from './LatestSessions';
 
+const HOUR = 3600;
+
+/** From 100 hours on, the minutes no longer fit or matter. */
+const roughly = (seconds: number): number => (seconds < 100 * HOUR ? seconds : seconds - (seconds % HOUR));
+
 function FocusTotals(): ReactNode {
   const formats = useFormats();
   const { all, today } = useSelect((state) => ({ all: state.focusSessions, today: state.today }));
@@ -36,7 +41,7 @@ function FocusTotals(): ReactNode {
             label: t('focus.stats.thisWeek'),
             value: formats.timeSpent(focusInWeek(all, weekOf(today)).seconds),
           },
-          { label: t('focus.stats.ever'), value: formats.timeSpent(focusEver(all).seconds) },
+          { label: t('focus.stats.ever'), value: formats.timeSpent(roughly(focusEver(all).seconds)) },
         ]}
       />
     </>

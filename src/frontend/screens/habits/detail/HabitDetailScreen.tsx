@@ -77,7 +77,7 @@ export function HabitDetailScreen({ route }: RouteProps<'HabitDetail'>): ReactNo
     );
   }
 
-  const edit = (
+  const editButton = (
     <Button
       small
       look="secondary"
@@ -89,7 +89,7 @@ export function HabitDetailScreen({ route }: RouteProps<'HabitDetail'>): ReactNo
   return (
     <Screen
       title={history.habit.name}
-      trailing={edit}
+      trailing={editButton}
       actions={!isPaused(history.habit) && <TickTodayButton history={history} />}
     >
       <HabitReport history={history} />

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactNode } from 'react';
 import { habitById } from '../../../application/selectors/habits';
 import { Field, Rows, Section } from '../../../components/common';
 import { FormScreen } from '../../../components/form/FormScreen';
@@ -21,8 +20,6 @@ import { ScheduleChoice } from './ScheduleChoice';
 export function HabitEditorScreen({ route }: RouteProps<'HabitEditor'>): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
-  const nameInput = useRef<TextInput>(null);
-  const messageInput = useRef<TextInput>(null);
   const id = route.params?.id;
   const habit = useSelect((state) => habitById(state, id));
   const form = useForm({
@@ -35,9 +32,6 @@ export function HabitEditorScreen({ route }: RouteProps<'HabitEditor'>): ReactNo
 
   function saveHabit(): boolean {
     const outcome = send({ type: 'habit/save', id, ...form.values });
-    // The form is longer than a screen, and focus brings the field at fault into view.
-    if (outcome.refused && outcome.field === 'name') nameInput.current?.focus();
-    if (outcome.refused && outcome.field === 'message') messageInput.current?.focus();
     if (!outcome.refused) navigation.dispatch(StackActions.popTo('Tabs'));
     return form.accepts(outcome);
   }
@@ -51,7 +45,6 @@ export function HabitEditorScreen({ route }: RouteProps<'HabitEditor'>): ReactNo
     >
       <Field
         {...form.field('name')}
-        ref={nameInput}
         label={t('habits.editor.name')}
         placeholder={t('habits.editor.nameHint')}
         limit={HABIT_LIMITS.name}
@@ -71,7 +64,6 @@ export function HabitEditorScreen({ route }: RouteProps<'HabitEditor'>): ReactNo
         <SilenceWarning kind="habits" />
         <Field
           {...form.field('message')}
-          ref={messageInput}
           multiline
           label={t('habits.editor.message')}
           placeholder={t('habits.editor.messageExample')}
