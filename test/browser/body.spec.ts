@@ -77,7 +77,9 @@ test('a stored photo shows when photos are denied, and a lost one leaves a place
   await expect(shown(page, 'Photo not found')).toBeVisible();
 });
 
-test('a weight from Home is checked, shown in the chosen units, and can be deleted', async ({ page }) => {
+test('a weight from Home is checked, converted and deleted, and any two entries compare in order', async ({
+  page,
+}) => {
   await openApp(page, { start: 'sample' });
   await button(page, 'Quick actions').click();
   await button(page, 'Log weight').click();
@@ -101,6 +103,15 @@ test('a weight from Home is checked, shown in the chosen units, and can be delet
   await button(page, 'Delete').click();
   await button(page, 'Delete entry').click();
   await expect(shown(page, '52 entries')).toBeVisible();
+
+  await button(page, 'Compare').click();
+  await button(page, 'After').click();
+  await radio(page, '2026').click();
+  await radio(page, /\b21 Dec/).click();
+  await button(page, 'Before').click();
+  await radio(page, /\b28 Dec/).click();
+  await expect(button(page, 'Before, 21 Dec')).toBeVisible();
+  await expect(shown(page, '· 7 days apart')).toBeVisible();
 });
 
 test('a workout is built, logged across a restart, and filled in from last time', async ({ page }) => {

@@ -69,8 +69,6 @@ export const body = {
     needsTwo: 'Add a second entry to see what changed.',
     earlier: 'Before',
     later: 'After',
-    search: 'Search by date',
-    noMatch: 'No entry has that date.',
     apart: '{{count, number}} days apart',
     apart_one: '1 day apart',
     apart_zero: 'On the same day',

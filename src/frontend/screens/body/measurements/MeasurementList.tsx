@@ -29,7 +29,9 @@ export function MeasurementList(): ReactNode {
         <HistoryList
           records={entries}
           count={t('body.entry.count', { count: entries.length })}
-          rowFor={(entry) => <EntryRow entry={entry} />}
+          rowFor={(entry) => (
+            <EntryRow entry={entry} onPress={() => navigation.navigate('EntryEditor', { id: entry.id })} />
+          )}
         >
           <Trend />
           <CompareLink />
