@@ -2,6 +2,7 @@ import {
   button,
   expect,
   expectLevelBar,
+  goBack,
   openApp,
   radio,
   restartApp,
@@ -125,4 +126,30 @@ test('in debt the figure is red and a run is skipped, and payday lets it be made
   await button(page, 'Add money').click();
   await expectFigure(page, 'Safe to spend until 1 March', '$1,650.00');
   await expect(shown(page, 'was skipped')).toHaveCount(0);
+});
+
+test('a change of currency asks before it rounds, and keeps face values', async ({ page }) => {
+  await openFinance(page, { start: 'empty' });
+  await enter(page, 'Add account', { Name: 'Cash', Balance: '1000.40' });
+  await button(page, 'Profile and settings').click();
+  await button(page, 'Currency').click();
+  await fillIn(page, { Search: 'yen' });
+  await radio(page, 'JPY').click();
+  await button(page, 'Round and switch').click();
+  await goBack(page);
+  await expectFigure(page, TO_MONTH_END, '¥1,000');
+});
+
+test('an account with history is emptied by a transfer, and then closed', async ({ page }) => {
+  await openFinance(page, { start: 'sample' });
+  await button(page, 'Cash').click();
+  await button(page, 'Delete').click();
+  await enter(page, 'Make a transfer', {}, async () => {
+    await button(page, 'To').click();
+    await radio(page, 'Checking').click();
+  });
+  for (const name of ['Cash, $0.00', 'Delete', 'Close account', 'Closed accounts'])
+    await button(page, name).click();
+  await expect(button(page, 'Cash, $0.00, Closed')).toBeVisible();
+  await expectFigure(page, TO_PAYDAY, '$1,240.00');
 });

@@ -84,6 +84,16 @@ test('February is offered January’s 300, not what was left of it', async () =>
   expect(envelopesIn(wallet.state, '2027-01')).toMatchObject([{ remaining: 40_00 }, { remaining: 100_00 }]);
 });
 
+test('a planned month is offered nothing more', async () => {
+  const wallet = await openWallet();
+  wallet.act('envelope/save');
+  wallet.goTo('2027-02-01');
+  wallet.earn('300');
+  wallet.act('envelope/save', { name: 'Rent' });
+  wallet.act('budget/markPlanned');
+  expect(offerFor(wallet.state, '2027-02')).toBeUndefined();
+});
+
 test('a new envelope takes in this month’s expenses of its name, which no other may have', async () => {
   const wallet = await openWallet();
   wallet.spend('20', { category: 'food' });

@@ -57,9 +57,17 @@ test('at 980 of 1,000 only 20 is reserved and moves, and a later withdrawal sets
   expect([wallet.saved(id), skippedContributions(wallet.state)]).toEqual([600_00, []]);
 });
 
-test('a run set for today happens at once, and only once', async () => {
+test('a run set for today happens at once, and not again when its transfer is given another date', async () => {
   const wallet = await openWallet();
   const id = wallet.act('financeGoal/save', { frequency: 'weekly' });
+  const [run] = wallet.rows();
+  wallet.act('transaction/save', {
+    id: run.id,
+    kind: 'transfer',
+    toId: id,
+    amount: '50',
+    date: '2026-12-31',
+  });
   wallet.act('financeGoal/save', { id, frequency: 'weekly', saved: '50' });
   expect([wallet.saved(id), wallet.goal(id).auto.nextRun]).toEqual([50_00, '2027-01-15']);
 });

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { checkLinks } from '../../../src/frontend/application/backup/links';
+import { FINANCE_ENTITIES } from '../../../src/frontend/domain/backup/entities/finance';
 import { addDays } from '../../../src/frontend/domain/calendar/day';
 import { sumOf } from '../../../src/frontend/domain/common/lists';
 import { nextBills } from '../../../src/frontend/domain/finance/bills';
@@ -86,6 +88,18 @@ test('balances and savings are the opening amounts plus income less expenses to 
     expect(savings.filter((saved) => saved < 0)).toEqual([]);
   }
   await fc.assert(fc.asyncProperty(lives, async (steps) => void (await live(steps, recount))));
+});
+
+test('any books pass the checks of a restore, also after rounding to another currency', async () => {
+  await fc.assert(
+    fc.asyncProperty(lives, fc.constantFrom('EUR', 'JPY'), async (steps, currency) => {
+      const wallet = await live(steps);
+      wallet.act('currency/change', { currency, mayRound: true });
+      expect(() => checkLinks(wallet.state)).not.toThrow();
+      for (const [key, { toFile, fromFile }] of Object.entries(FINANCE_ENTITIES))
+        expect(fromFile(toFile(wallet.state[key]))).toEqual(wallet.state[key]);
+    }),
+  );
 });
 
 test('paying a reserved bill leaves Safe-to-Spend as it was', async () => {

@@ -46,14 +46,14 @@ export function envelopesIn(books: Books, month: Month): EnvelopeStanding[] {
   });
 }
 
-/** The latest earlier budget's amounts, for the envelopes that have none yet in a month that is not over. */
+/** The latest earlier budget's amounts, for the envelopes that have none yet in a month that is still to be planned. */
 export function offerFor(books: Books, month: Month): { from: Month; allocations: Allocation[] } | undefined {
   const from = monthsOf(books.budgets).findLast(
     (each) => each < month && budgetOf(books, each).allocations.length > 0,
   );
-  if (!from || month < monthOf(books.today)) return undefined;
+  const { allocations: made, planned } = budgetOf(books, month);
+  if (!from || planned || month < monthOf(books.today)) return undefined;
   const open = stillOpen(books.envelopes);
-  const made = budgetOf(books, month).allocations;
   const allocations = budgetOf(books, from).allocations.filter(
     ({ envelopeId }) => withId(open, envelopeId) && allocationTo(made, envelopeId) === undefined,
   );

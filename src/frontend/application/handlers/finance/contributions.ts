@@ -1,5 +1,4 @@
-import { monthOf } from '../../../domain/calendar/month';
-import { appendRow, rowsIn } from '../../../domain/common/byMonth';
+import { appendRow, findRow } from '../../../domain/common/byMonth';
 import { putById } from '../../../domain/common/lists';
 import { runAmount } from '../../../domain/finance/goals';
 import { withId } from '../../../domain/finance/lookup';
@@ -39,7 +38,7 @@ function runOnce(state: State, { goal, auto }: Run): State {
   const id = `${goal.id}-${date}`;
   const amount = runAmount(thatDay, goal);
   if (amount === 0) return movedOn([]);
-  if (withId(rowsIn(state.transactions, monthOf(date)), id)) return movedOn();
+  if (findRow(state.transactions, id)) return movedOn();
   const account = withId(state.accounts, accountId);
   const otherSkips = auto.skippedRuns.filter((day) => day !== date);
   if (!account || balanceOf(thatDay, account) < amount) return movedOn([...otherSkips, date]);
