@@ -13,7 +13,7 @@ function marksOf(locale) {
 }
 const formatFor = (locale, currency) => createMoneyFormat(locale, marksOf(locale), currency);
 
-function read(text, locale, currency) {
+function resultOf(text, locale, currency) {
   const amount = parseMoney(text, currency, formatFor(locale, currency).marks());
   return amount.refused ?? amount;
 }
@@ -51,7 +51,7 @@ test.each([
   ['– 5 €', 'de-DE', 'EUR', -500],
   ['10,000,000,000', 'en-US', 'USD', 1e12],
 ])('%j in %s and %s is stored as %d', (text, locale, currency, stored) => {
-  expect(read(text, locale, currency)).toBe(stored);
+  expect(resultOf(text, locale, currency)).toBe(stored);
 });
 
 test.each([
@@ -65,7 +65,7 @@ test.each([
   ['-10000000001', 'en-US', 'JPY', 'amountTooLarge'],
   ['  ', 'en-US', 'USD', 'required'],
 ])('%j in %s and %s is refused as %s', (text, locale, currency, code) => {
-  expect(read(text, locale, currency)).toBe(code);
+  expect(resultOf(text, locale, currency)).toBe(code);
 });
 
 test.each([
@@ -86,11 +86,11 @@ test.each([
   '.',
   '-',
   'NaN',
-])('%j is no number', (text) => expect(read(text, 'en-US', 'USD')).toBe('notANumber'));
+])('%j is no number', (text) => expect(resultOf(text, 'en-US', 'USD')).toBe('notANumber'));
 
 test('a huge paste is refused', () => {
-  expect(read('9'.repeat(100_000), 'en-US', 'USD')).toBe('amountTooLarge');
-  expect(read(`1${',000'.repeat(25_000)}x`, 'en-US', 'USD')).toBe('notANumber');
+  expect(resultOf('9'.repeat(100_000), 'en-US', 'USD')).toBe('amountTooLarge');
+  expect(resultOf(`1${',000'.repeat(25_000)}x`, 'en-US', 'USD')).toBe('notANumber');
 });
 
 test('a weight may have a decimal comma', () => {
@@ -149,7 +149,7 @@ describe.each(LOCALES.split(' '))('in %s', (locale) => {
 
 test.each(['en-US', 'de-DE', 'ar-EG'])('in %s, the sign of every currency is understood', (locale) => {
   const misread = CURRENCIES.filter(
-    ({ code }) => read(formatFor(locale, code).format(-1234560), locale, code) !== -1234560,
+    ({ code }) => resultOf(formatFor(locale, code).format(-1234560), locale, code) !== -1234560,
   );
   expect(misread).toEqual([]);
 });
