@@ -6,11 +6,9 @@ import { withConnection } from '../../src/backend/database/connection';
 import { createDatabase } from '../support/database';
 import { codeIn, startServer } from '../support/server';
 import { callerOf } from './support/callerOf';
-import { PASSWORD, joinAt, newcomer, refusal } from './support/community';
+import { PASSWORD, PATIENTLY, joinAt, newcomer, refusal, untilBlocked } from './support/community';
 import { launch } from './support/commands';
 import { SMTP_PASSWORD, startRelay, startSmtpServer } from './support/loopback';
-
-const PATIENTLY = { timeout: 60_000 };
 
 describe('npm run server', () => {
   let database, smtp;
@@ -81,8 +79,7 @@ describe('npm run server', () => {
     await withConnection(database.url, async (holder) => {
       await holder.query('begin; lock table posts');
       const held = call('GET /posts');
-      const waiting = "select from pg_locks where relation = 'posts'::regclass and not granted";
-      await expect.poll(() => database.query(waiting), PATIENTLY).toHaveLength(1);
+      await untilBlocked(database);
       void server.stop();
       await server.printed(/stopping/);
       await holder.query('commit');

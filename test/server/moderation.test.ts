@@ -67,11 +67,12 @@ test('a hidden post leaves the feed and the queue for good', async () => {
 });
 
 test('neither editing nor posting again brings a post back', async () => {
-  const edit = async () => (await author.call('PUT /posts/today', draft({ text: 'Sorry.' }))).body.state;
+  const stateAfterEdit = async () =>
+    (await author.call('PUT /posts/today', draft({ text: 'Sorry.' }))).body.state;
   await reportBy(3, post.id);
-  expect(await edit()).toBe('pending');
+  expect(await stateAfterEdit()).toBe('pending');
   await decide('hide');
-  expect(await edit()).toBe('hidden');
+  expect(await stateAfterEdit()).toBe('hidden');
   expect((await author.post({ text: 'Sorry.' })).state).toBe('hidden');
   expect(await reader.feed()).toEqual([]);
 });

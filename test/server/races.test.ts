@@ -1,9 +1,10 @@
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { withConnection } from '../../src/backend/database/connection';
 import { migrateDatabase } from '../../src/backend/database/migrate';
 import journal from '../../src/backend/database/migrations/meta/_journal.json';
 import { createDatabase } from '../support/database';
 import { callerOf } from './support/callerOf';
-import { communityPerTest, draft, newcomer, tallyOf, times } from './support/community';
+import { communityPerTest, draft, newcomer, tallyOf, times, untilBlocked } from './support/community';
 
 const community = communityPerTest();
 const { join, crowd, dump } = community;
@@ -75,6 +76,20 @@ test('counts stay true while members react, edit, rename, leave and are suspende
   const { posts, reactions } = await dump();
   expect(posts).toHaveLength(6);
   for (const { id, fire } of posts) expect(reactions.filter((row) => row.post_id === id)).toHaveLength(fire);
+});
+
+test('a request that loses a deadlock is carried out all the same, once', async () => {
+  const [author, fan] = await crowd(2);
+  const { id } = await author.post();
+  await withConnection(community.server.database.url, async (rival) => {
+    await rival.query('begin; select from posts for update');
+    const reply = fan.call(`PUT /posts/${id}/reactions/fire`);
+    await untilBlocked(community.server.database);
+    // PostgreSQL ends the one that waited first, unless the machine is so slow that its check has passed.
+    await Promise.allSettled([rival.query('select from members for update')]);
+    await rival.query('rollback');
+    expect(await reply).toMatchObject({ status: 200, body: { reactions: { fire: 1 } } });
+  });
 });
 
 test('instances that start together migrate once', async () => {

@@ -1,7 +1,7 @@
 import { type NodePgDatabase, drizzle } from 'drizzle-orm/node-postgres';
 import { Client, Pool } from 'pg';
 import { Failure } from '../failure';
-import { isOutage } from './errors';
+import { isDeadlock, isOutage } from './errors';
 
 /** The pool or an open transaction. */
 export type Queries = Omit<NodePgDatabase, 'transaction'>;
@@ -28,9 +28,14 @@ export function openDatabase(connectionString: string): Database {
 
 /**
  * Takes the connection itself, because Drizzle never gives one back to the pool when BEGIN fails.
- * To stay clear of deadlocks, lock members before posts, and several of either in order of id.
+ * `work` locks members before posts, and several of either in order of id. Cascading deletes keep no
+ * such order, so a transaction that loses a deadlock runs again.
  */
-export async function atomically<T>(db: Database, work: (tx: Queries) => Promise<T>): Promise<T> {
+export async function atomically<T>(
+  db: Database,
+  work: (tx: Queries) => Promise<T>,
+  retries = 2,
+): Promise<T> {
   const client = await db.$client.connect().catch((cause: unknown) => {
     throw new Failure('unavailable', { cause });
   });
@@ -40,6 +45,7 @@ export async function atomically<T>(db: Database, work: (tx: Queries) => Promise
     return outcome;
   } catch (error) {
     client.release(isOutage(error));
+    if (retries > 0 && isDeadlock(error)) return atomically(db, work, retries - 1);
     throw error;
   }
 }

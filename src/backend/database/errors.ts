@@ -5,6 +5,7 @@ import type { FailureCode } from '../../contract/failures';
 // SQLSTATE classes: connection, authorization, no such database, out of resources, shutting down.
 const OUTAGE_STATE = /^(08|28|3D|53|57)/;
 const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK = '40P01';
 
 const CONSTRAINT_FAILURES: Partial<Record<string, FailureCode>> = {
   members_email_unique: 'emailTaken',
@@ -25,3 +26,8 @@ export function databaseFailure(error: unknown): FailureCode | undefined {
 }
 
 export const isOutage = (error: unknown): boolean => databaseFailure(error) === 'unavailable';
+
+export function isDeadlock(error: unknown): boolean {
+  const cause = withoutQuery(error);
+  return cause instanceof DatabaseError && cause.code === DEADLOCK;
+}

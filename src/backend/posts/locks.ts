@@ -16,7 +16,7 @@ export async function lockPosts(tx: Queries, which: SQL): Promise<void> {
   await tx.select({ id: posts.id }).from(posts).where(which).orderBy(posts.id).for('update');
 }
 
-/** Lines up those who act on one post, and keeps the actor and the author from being deleted meanwhile. */
+/** Locks the actor and the author before the post: neither may be deleted meanwhile, and the author may earn Respect. */
 export async function lockPostFor(
   tx: Queries,
   postId: number,
@@ -27,6 +27,6 @@ export async function lockPostFor(
     .from(members)
     .where(sql`${members.id} in (${actorId}, ${authorOf(postId)})`)
     .orderBy(members.id)
-    .for('key share');
+    .for('no key update');
   return tx.select().from(posts).where(eq(posts.id, postId)).for('no key update').then(onlyRow());
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 import { FAILURES, type FailureCode } from '../../../src/contract/failures';
+import type { TestDatabase } from '../../support/database';
 import { type ServerOptions, type TestServer, startServer } from '../../support/server';
 import { callerOf } from './callerOf';
 
@@ -41,6 +42,15 @@ export function tallyOf(replies: { status: number }[]) {
   const tally: Record<number, number> = {};
   for (const { status } of replies) tally[status] = (tally[status] ?? 0) + 1;
   return tally;
+}
+
+export const PATIENTLY = { timeout: 60_000 };
+
+/** Waits until one request is held up by a lock. */
+export async function untilBlocked(database: TestDatabase) {
+  const waiting =
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  await expect.poll(() => database.query(waiting), PATIENTLY).toHaveLength(1);
 }
 
 /** One server for the file. Each test finds it empty, at noon UTC on `TODAY`. */
