@@ -5,14 +5,15 @@ import { NO_RECORDS } from '../state';
 import type { Store } from '../store';
 import type { OwnRecords } from './entities';
 import { removePhotosExcept } from './photos';
-import type { SwapRecords } from './restoreBackup';
 
 /** What a restore or a deletion acts on: the running app, or a store that would not open. */
 export interface DataHolder {
   services: Services;
   isReadable: boolean;
+  /** Undefined when there is nothing readable to lose. */
   current(): OwnRecords | undefined;
-  swap: SwapRecords;
+  /** Swaps the person's records for these, or rejects and changes nothing. */
+  swap(records: OwnRecords): Promise<void>;
   eraseAll(): Promise<void>;
 }
 

@@ -11,8 +11,7 @@ import { Cancelled, type ShowStep, showProgress } from './job';
 
 /** Choose a file, check it, ask, replace. */
 export function beginRestore(data: DataHolder, show: ShowStep, onRestored?: () => void): void {
-  const { services } = data;
-  const { clock, files, photos } = services;
+  const { clock, files, photos } = data.services;
   let file: ChosenFile | null = null;
 
   function close(): void {
@@ -80,7 +79,7 @@ export function beginRestore(data: DataHolder, show: ShowStep, onRestored?: () =
     );
     try {
       const { restoreBackup } = await import('../../../application/backup');
-      await restoreBackup(backup, data.swap, services, report);
+      await restoreBackup(backup, data, report);
     } catch {
       return showFault(
         t('settings.restore.failed'),
