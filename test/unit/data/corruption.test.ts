@@ -32,7 +32,7 @@ const corruptContent = ({ pick }) =>
       () => (parent[key] = pick(ODD_VALUES.filter((value) => typeof value === typeof parent[key]))),
       () => (parent[key] = structuredClone(other.parent[other.key])),
       () => (parent[key] = structuredClone(twin.parent[key])),
-      () => (Array.isArray(parent) ? parent.splice(key, 1) : delete parent[key]),
+      () => (Array.isArray(parent) ? parent.splice(key, 1) : Reflect.deleteProperty(parent, key)),
       () => (Array.isArray(parent) ? parent.reverse().push(parent[0]) : (parent[key] = [parent[key]])),
     ])();
   });
