@@ -30,6 +30,11 @@
         -webkit-font-smoothing: antialiased;
         text-rendering: geometricPrecision;
       }
+      /* A phone keeps a covered screen's layout. Without it, lists measure their rows as 0 high. */
+      :is([aria-hidden='true'], [hidden])[style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       :focus-visible {
         outline: 2px solid #f6efe6;
         outline-offset: -2px;
