@@ -36,6 +36,17 @@ test.each(ZONES)('local midnight in %s starts a blank post', async (zone) => {
   ]);
 });
 
+test('unsent words carry over to the next day, and posted ones do not', async () => {
+  const phone = await startMemberPhone();
+  await post(phone, 'Friday');
+  phone.choose({ withStats: false });
+  phone.goTo('2027-01-09 23:59');
+  expect(postChoices(phone.state).text).toBe('');
+  phone.choose({ text: 'Half a thou' });
+  phone.goTo('2027-01-10 00:01');
+  expect(postChoices(phone.state).text).toBe('Half a thou');
+});
+
 test('a post carries today’s counts, and only the titles that are picked and still done', async () => {
   const phone = await startMemberPhone();
   const [read, therapy, walk] = ['Read', 'Therapy', 'Walk'].map((name) => phone.addHabit(name));

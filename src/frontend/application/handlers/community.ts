@@ -1,7 +1,8 @@
 import type { Member } from '../../../contract/schemas/members';
 import type { FeedPage, Post } from '../../../contract/schemas/posts';
 import { NO_COMMUNITY_RECORDS, type PostChoices } from '../../domain/community/records';
-import type { Stamp, State } from '../state';
+import { todaysPost } from '../selectors/community';
+import type { State } from '../state';
 
 /** Respect keeps the highest total seen, so a server that was set back takes none away. */
 function noteMember(state: State, { member }: { member: Member }): State {
@@ -26,10 +27,12 @@ function admit(state: State, { member }: { member: Member }): State {
 const cacheFeed = (state: State, { page }: { page: FeedPage }): State =>
   state.communityMember && page !== state.communityFeed ? { ...state, communityFeed: page } : state;
 
-const typeDraft = (state: State, { choices }: { choices: PostChoices }, { today }: Stamp): State =>
-  state.communityMember
-    ? { ...state, communityDraft: { ...choices, memberId: state.communityMember.id, day: today } }
-    : state;
+function typeDraft(state: State, { choices }: { choices: PostChoices }): State {
+  const { communityMember: member, today } = state;
+  if (!member) return state;
+  const hasNewText = choices.text.trim() !== (todaysPost(state)?.text ?? '');
+  return { ...state, communityDraft: { ...choices, memberId: member.id, day: today, hasNewText } };
+}
 
 export const communityHandlers = {
   'community/admit': admit,

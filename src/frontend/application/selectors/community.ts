@@ -37,9 +37,11 @@ export function shareableTitles(state: State): string[] {
   return [...new Set(titles.map((title) => title.trim()))];
 }
 
-/** A draft from an earlier day carries over, unless today has a post of its own. */
-export const openDraft = (state: State): UnsentPost | null =>
-  state.communityDraft?.day === state.today || !todaysPost(state) ? state.communityDraft : null;
+/** Unsent words carry over from an earlier day, unless today has a post of its own. */
+export function openDraft(state: State): UnsentPost | null {
+  const draft = state.communityDraft;
+  return draft?.day === state.today || (draft?.hasNewText && !todaysPost(state)) ? draft : null;
+}
 
 const NO_TITLES: readonly string[] = [];
 

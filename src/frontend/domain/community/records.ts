@@ -13,6 +13,8 @@ export interface PostChoices {
 export interface UnsentPost extends PostChoices {
   memberId: string;
   day: Day;
+  /** False when it differs from that day's post only in what is attached. */
+  hasNewText: boolean;
 }
 
 /** Copies of what the server holds, and the one post that has not reached it. */

@@ -65,7 +65,7 @@ export const community = {
     discarded: 'Draft discarded',
   },
   signIn: {
-    returning: { greeting: 'Welcome back', tab: 'Sign in', send: 'Sign in' },
+    returning: { greeting: 'Sign in to take part', tab: 'Sign in', send: 'Sign in' },
     joining: { greeting: 'Join the community', tab: 'Join', send: 'Create account' },
     email: 'E-mail',
     password: 'Password',

@@ -18,7 +18,7 @@ export function TodayCard(): ReactNode {
   const { isMember, hasPosted, hasDraft } = useSelect((state) => ({
     isMember: memberOf(state) !== null,
     hasPosted: todaysPost(state) !== null,
-    hasDraft: Boolean(openDraft(state)?.text),
+    hasDraft: openDraft(state)?.hasNewText,
   }));
   return (
     <HeroCard style={[arrange.row, styles.card]}>
