@@ -3,6 +3,7 @@ import { signInAsync } from 'expo-apple-authentication';
 import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
+import { createPhoneServices } from '../../dev/phone';
 import { appleIdentity } from '../../src/frontend/services/device/appleIdentity';
 import { createGoogleIdentity } from '../../src/frontend/services/device/googleIdentity';
 import { secureTokenVault } from '../../src/frontend/services/device/tokenVault';
@@ -13,7 +14,7 @@ import { launchApp, press, settle, typeInto } from './launch';
 jest.mock('../../src/frontend/services/http/communityClient', () => {
   const { createMemoryCommunity } = jest.requireActual('../standIns/memoryCommunity');
   const server = createMemoryCommunity({ providers: ['apple', 'google'] });
-  return { server, createCommunityClient: (_, vault) => server.connect(vault) };
+  return { server, createCommunityClient: jest.fn((_, vault) => server.connect(vault)) };
 });
 jest.mock('expo-secure-store', () => {
   const kept = new Map();
@@ -24,6 +25,11 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void kept.delete(key),
   };
 });
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { ...jest.requireActual('../../app.json').expo, hostUri: 'laptop.invalid:8081' } },
+}));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: jest.fn(),
@@ -33,7 +39,9 @@ jest.mock('expo-apple-authentication', () => ({
   signInAsync: jest.fn(),
 }));
 
-const { server } = jest.requireMock('../../src/frontend/services/http/communityClient');
+const { server, createCommunityClient } = jest.requireMock(
+  '../../src/frontend/services/http/communityClient',
+);
 const linkListeners = new Set();
 const returnFromBrowser = (query) =>
   [...linkListeners].forEach((hear) => hear({ url: `hardwon://sign-in?${query}` }));
@@ -141,4 +149,10 @@ test('of the links that return from Google, only the answer to the latest attemp
   returnFromBrowser('nonce=fourth&error=failed');
   await expect(failed).rejects.toThrow();
   expect(linkListeners.size).toBe(0);
+});
+
+test('in development, a phone looks for the server on the computer that served the app', () => {
+  process.env.EXPO_PUBLIC_DEV_SERVER_PORT = '3000';
+  createPhoneServices();
+  expect(createCommunityClient.mock.lastCall[0]).toBe('http://laptop.invalid:3000');
 });

@@ -1,6 +1,19 @@
-import { button, checkbox, goBack, openApp, shown, tab, test, textbox } from '../support/browser';
+import { createCommunityClient } from '../../src/frontend/services/http/communityClient';
+import {
+  FRIDAY_MORNING,
+  button,
+  checkbox,
+  goBack,
+  openApp,
+  shown,
+  tab,
+  test,
+  textbox,
+} from '../support/browser';
 import { capture } from '../support/capture';
 import { fillSignIn, postBy, signInAs } from '../support/community';
+import { joinWith } from '../support/members';
+import { startServer } from '../support/server';
 
 test('signing in, joining and resetting a password', async ({ page }) => {
   await openApp(page, { start: 'empty', google: '' });
@@ -98,4 +111,30 @@ test('a post that waits for a moderator', async ({ page }) => {
   await signInAs(page, 'coach@example.com');
   await shown(page, 'was reported').waitFor();
   await capture(page, 'community-pending');
+});
+
+test.describe(() => {
+  test.use({ expectedLogs: /Failed to load resource/ });
+
+  test('a server that does not answer, then the largest post', async ({ page }) => {
+    const server = await startServer({ now: () => new Date(FRIDAY_MORNING) });
+    try {
+      const author = await joinWith((vault) => createCommunityClient(server.url, vault), 'w'.repeat(20));
+      await author.post('Everything at once.', {
+        level: 1_000_000,
+        stats: { xp: 1_000_000, habitsDone: 1_000_000, tasksDone: 1_000_000 },
+        items: Array.from({ length: 20 }, (_, index) => (index ? `Item ${index}` : 'W'.repeat(120))),
+      });
+      await server.database.query('update posts set fire = 1234567, strong = 123456, respect = 12345');
+      await page.route('**/posts', (route) => route.abort());
+      await openApp(page, { start: 'empty', server: server.url });
+      await signInAs(page, author.email);
+      await capture(page, 'community-unreachable');
+      await page.unrouteAll();
+      await button(page, 'Try again').click();
+      await capture(page, 'community-largest', page.getByRole('article'));
+    } finally {
+      await server.close();
+    }
+  });
 });
