@@ -1,4 +1,4 @@
-import { button, goBack, openApp, shown, test, textbox } from '../support/browser';
+import { button, openApp, shown, test, textbox } from '../support/browser';
 import { capture } from '../support/capture';
 import { chooseFile, damageStore, download, fillDisk, openSettings } from '../support/data';
 
@@ -27,7 +27,6 @@ test('settings and its sheets', async ({ page }) => {
 
   await button(page, 'Privacy').click();
   await capture(page, 'settings-privacy');
-  await goBack(page);
 });
 
 test('backup and restore of ten years, with notifications denied', async ({ page }) => {
@@ -52,21 +51,36 @@ test('backup and restore of ten years, with notifications denied', async ({ page
   await capture(page, 'restore-ask');
 });
 
-test('faults', async ({ page }) => {
+test.describe(() => {
+  test.use({ expectedLogs: /TypeError/ });
+
+  test('a full disk, a crash and unreadable data', async ({ page }) => {
+    await openApp(page);
+    await fillDisk(page, true);
+    for (const name of ['Continue', 'Continue', 'Start']) await button(page, name).click();
+    await shown(page, 'not saved yet').waitFor();
+    await capture(page, 'fault-unsaved');
+    await fillDisk(page, false);
+    await shown(page, 'not saved yet').waitFor({ state: 'hidden' });
+    await openSettings(page);
+    const file = await download(page, 'Export data');
+    await damageStore(page, 'hardwon/1/lastBackups', '{"full":{"toString":0}}');
+    await openSettings(page);
+    await capture(page, 'fault-crash');
+    await damageStore(page, 'hardwon/1/profile', '{"id":');
+    await capture(page, 'fault-recovery');
+    await chooseFile(page, 'Restore from a backup', file);
+    await button(page, 'Replace my data').waitFor();
+    await capture(page, 'fault-recovery-restore');
+    await damageStore(page, 'hardwon/1', '{"format":2}');
+    await capture(page, 'fault-newer');
+  });
+});
+
+test('restoring on a new phone from a file without photos', async ({ page }) => {
   await openApp(page);
-  await fillDisk(page, true);
-  for (const name of ['Continue', 'Continue', 'Start']) await button(page, name).click();
-  await shown(page, 'not saved yet').waitFor();
-  await capture(page, 'fault-unsaved');
-  await fillDisk(page, false);
-  await shown(page, 'not saved yet').waitFor({ state: 'hidden' });
-  await openSettings(page);
-  const file = await download(page, 'Export data');
-  await damageStore(page, 'hardwon/1/profile', '{"id":');
-  await capture(page, 'fault-recovery');
-  await chooseFile(page, 'Restore from a backup', file);
-  await button(page, 'Replace my data').waitFor();
-  await capture(page, 'fault-recovery-restore');
-  await damageStore(page, 'hardwon/1', '{"format":2}');
-  await capture(page, 'fault-newer');
+  await capture(page, 'onboarding-restore', button(page, 'Restore from a backup'));
+  await chooseFile(page, 'Restore from a backup', 'test/fixtures/v1/backup.json');
+  await shown(page, 'will have no photo').waitFor();
+  await capture(page, 'restore-ask-new-phone');
 });

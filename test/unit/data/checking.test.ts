@@ -53,6 +53,7 @@ test.each([
   ['a cut-off export', text.slice(0, text.indexOf('"priority"')), 'cut off before its end'],
   ['a cut-off zip', zip.subarray(0, -30), 'cut off before its end'],
   ['a stray comma', text.replace('"version": 1,', '"version": 1,,'), 'not valid JSON'],
+  ['text around the JSON', `My backup:\n${text}\nRegards`, 'not valid JSON'],
   ['another app’s JSON', '{"version":1,"habits":[]}', 'not a Hardwon backup'],
   ['a spreadsheet', 'date;weight\n2027-01-08;82', 'not a Hardwon backup'],
   ['another zip', zipSync({ 'notes.txt': Uint8Array.of(65) }), 'not a Hardwon backup'],

@@ -38,16 +38,16 @@ async function readText(file: ByteSource, report: Report): Promise<string> {
       throw new BackupFault('backupNotText');
     }
   }
-  return pieces.join('');
+  return pieces.join('').trim();
 }
 
 function parseText(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    if (text.trim() === '') throw new BackupFault('backupEmpty');
+    if (text === '') throw new BackupFault('backupEmpty');
     if (!looksLikeOurs(text)) throw new BackupFault('backupForeign');
-    throw new BackupFault(text.trimEnd().endsWith('}') ? 'backupNotJson' : 'backupCutOff');
+    throw new BackupFault(text.startsWith('{') && !text.endsWith('}') ? 'backupCutOff' : 'backupNotJson');
   }
 }
 

@@ -13,6 +13,15 @@ interface RestoreRowProps {
 
 export function RestoreRow({ data, detail, onRestored }: RestoreRowProps): ReactNode {
   const [step, setStep] = useState<Step>();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  // The picker is slow to open, and fails when it is asked for twice.
+  function begin(): void {
+    if (isChoosing) return;
+    setIsChoosing(true);
+    void beginRestore(data, setStep, onRestored).finally(() => setIsChoosing(false));
+  }
+
   return (
     <>
       <Row
@@ -20,7 +29,7 @@ export function RestoreRow({ data, detail, onRestored }: RestoreRowProps): React
         title={t('settings.restore.name')}
         detail={detail ?? t('settings.restore.about')}
         chevron
-        onPress={() => beginRestore(data, setStep, onRestored)}
+        onPress={begin}
       />
       {step && <StepSheet {...step} />}
     </>

@@ -9,8 +9,8 @@ import type { ChosenFile } from '../../../services/types/backup';
 import { BackupContents } from './BackupContents';
 import { Cancelled, type ShowStep, showProgress } from './job';
 
-/** Choose a file, check it, ask, replace. */
-export function beginRestore(data: DataHolder, show: ShowStep, onRestored?: () => void): void {
+/** Choose a file, check it, ask, replace. Settles once the first file has been checked. */
+export function beginRestore(data: DataHolder, show: ShowStep, onRestored?: () => void): Promise<void> {
   const { clock, files, photos } = data.services;
   let file: ChosenFile | null = null;
 
@@ -93,5 +93,5 @@ export function beginRestore(data: DataHolder, show: ShowStep, onRestored?: () =
     onRestored?.();
   }
 
-  void chooseFile();
+  return chooseFile();
 }
