@@ -3,6 +3,7 @@ import { createSystemServices } from '../../src/frontend/services/device/system'
 import type { Services } from '../../src/frontend/services/types';
 import { createBrowserAlerts } from './alerts';
 import { createBrowserBackupServices } from './backup';
+import { fetchChunksAfterStart } from './chunks';
 import { createBrowserCommunityServices } from './community';
 import { createBrowserDisplay } from './display';
 import { toggleWithSpace } from './keyboard';
@@ -14,6 +15,7 @@ export function createBrowserServices(): Services {
   // As on a phone, a tab that is out of sight leaves the page and the keyboard's order.
   enableScreens();
   toggleWithSpace();
+  fetchChunksAfterStart();
   const system = createSystemServices();
   return {
     ...system,

@@ -25,6 +25,7 @@ async function openCard(page, title = 'Send the portfolio') {
 
 test('everything typed into a new card is there after a restart, offline', async ({ page, context }) => {
   await openApp(page);
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await finishOnboarding(page);
   await tab(page, 'Tasks').click();

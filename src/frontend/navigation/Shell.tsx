@@ -18,6 +18,7 @@ import { tone } from '../theme';
 import { AREAS } from './areas';
 import { openAlertTarget } from './openAlertTarget';
 import { TabShell } from './TabShell';
+import { usePreloadedAreas } from './usePreloadedAreas';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
@@ -43,6 +44,7 @@ export function Shell(): ReactNode {
   const navigation = useNavigationContainerRef();
   const isOnboarded = useSelect(({ profile }) => profile.createdAt !== null);
   const [isReady, setIsReady] = useState(false);
+  usePreloadedAreas();
 
   useEffect(() => {
     if (isReady && isOnboarded) return alerts.onOpen((target) => openAlertTarget(navigation, target));

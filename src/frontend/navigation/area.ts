@@ -32,6 +32,8 @@ export interface Shortcut {
 
 /** What one area of the app adds to the shell. */
 export interface Area {
+  /** Loads the code of its screens, which is kept off the start path. */
+  preload?: () => Promise<unknown>;
   routes: { [Name in keyof Routes]?: ComponentType<RouteProps<Name>> };
   tab?: BarTab & { name: keyof TabRoutes; screen: ComponentType };
   /** A button in the header's pill. */

@@ -7,7 +7,7 @@ import { loadOnDemand } from '../common/loadOnDemand';
 import { type AxisTick, type PlotFrame, roundTicks, widestOf } from './axis';
 import type * as Plots from './plots';
 
-const usePlots = loadOnDemand(() => import('./plots'));
+const { useModule: usePlots } = loadOnDemand(() => import('./plots'));
 
 const PLOT_HEIGHT = 140;
 

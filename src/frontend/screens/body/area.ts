@@ -1,15 +1,8 @@
+import { loadOnDemand } from '../../components/common/loadOnDemand';
 import { t } from '../../i18n';
 import type { Area } from '../../navigation/area';
-import { BodyScreen } from './BodyScreen';
 import { BodyAtHome } from './components/BodyAtHome';
-import { ExerciseEditorScreen } from './exercises/ExerciseEditorScreen';
-import { ExerciseScreen } from './exercises/ExerciseScreen';
 import type { ExerciseQuery } from './exercises/findExercises';
-import { LiveWorkoutScreen } from './live/LiveWorkoutScreen';
-import { CompareScreen } from './measurements/CompareScreen';
-import { EntryEditorScreen } from './measurements/EntryEditorScreen';
-import { BuilderScreen } from './workouts/BuilderScreen';
-import { SummaryScreen } from './workouts/SummaryScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -26,22 +19,25 @@ declare global {
   }
 }
 
+const { part, preload } = loadOnDemand(() => import('./screens'));
+
 export const bodyArea: Area = {
+  preload,
   routes: {
-    EntryEditor: EntryEditorScreen,
-    CompareEntries: CompareScreen,
-    Exercise: ExerciseScreen,
-    ExerciseEditor: ExerciseEditorScreen,
-    WorkoutBuilder: BuilderScreen,
-    LiveWorkout: LiveWorkoutScreen,
-    WorkoutSummary: SummaryScreen,
+    EntryEditor: part('EntryEditorScreen'),
+    CompareEntries: part('CompareScreen'),
+    Exercise: part('ExerciseScreen'),
+    ExerciseEditor: part('ExerciseEditorScreen'),
+    WorkoutBuilder: part('BuilderScreen'),
+    LiveWorkout: part('LiveWorkoutScreen'),
+    WorkoutSummary: part('SummaryScreen'),
   },
   tab: {
     name: 'Body',
     title: t('body.title'),
     icon: 'barbell-outline',
     activeIcon: 'barbell',
-    screen: BodyScreen,
+    screen: part('BodyScreen'),
   },
   quickAction: {
     label: t('body.home.logWeight'),

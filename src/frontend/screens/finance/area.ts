@@ -1,15 +1,8 @@
+import { loadOnDemand } from '../../components/common/loadOnDemand';
 import type { Month } from '../../domain/calendar/month';
 import { t } from '../../i18n';
 import type { Area } from '../../navigation/area';
-import { AccountEditorScreen } from './accounts/AccountEditorScreen';
-import { BillEditorScreen } from './bills/BillEditorScreen';
-import { EnvelopeEditorScreen } from './budget/EnvelopeEditorScreen';
-import { FinanceScreen } from './FinanceScreen';
-import { GoalEditorScreen } from './goals/GoalEditorScreen';
 import { MoneyOnHome } from './MoneyOnHome';
-import { IncomePlanScreen } from './pay/IncomePlanScreen';
-import { MoneyReportsScreen } from './reports/MoneyReportsScreen';
-import { TransactionEditorScreen } from './transactions/TransactionEditorScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -27,22 +20,25 @@ declare global {
   }
 }
 
+const { part, preload } = loadOnDemand(() => import('./screens'));
+
 export const financeArea: Area = {
+  preload,
   routes: {
-    AccountEditor: AccountEditorScreen,
-    TransactionEditor: TransactionEditorScreen,
-    BillEditor: BillEditorScreen,
-    IncomePlan: IncomePlanScreen,
-    EnvelopeEditor: EnvelopeEditorScreen,
-    FinanceGoalEditor: GoalEditorScreen,
-    MoneyReports: MoneyReportsScreen,
+    AccountEditor: part('AccountEditorScreen'),
+    TransactionEditor: part('TransactionEditorScreen'),
+    BillEditor: part('BillEditorScreen'),
+    IncomePlan: part('IncomePlanScreen'),
+    EnvelopeEditor: part('EnvelopeEditorScreen'),
+    FinanceGoalEditor: part('GoalEditorScreen'),
+    MoneyReports: part('MoneyReportsScreen'),
   },
   tab: {
     name: 'Finance',
     title: t('finance.title'),
     icon: 'wallet-outline',
     activeIcon: 'wallet',
-    screen: FinanceScreen,
+    screen: part('FinanceScreen'),
   },
   quickAction: {
     label: t('finance.transactions.newExpense'),

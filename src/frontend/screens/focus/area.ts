@@ -1,8 +1,7 @@
+import { loadOnDemand } from '../../components/common/loadOnDemand';
 import { t } from '../../i18n';
 import type { Area } from '../../navigation/area';
 import { TimerPill } from './components/TimerPill';
-import { FocusScreen } from './FocusScreen';
-import { FocusStatsScreen } from './stats/FocusStatsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -13,8 +12,11 @@ declare global {
   }
 }
 
+const { part, preload } = loadOnDemand(() => import('./screens'));
+
 export const focusArea: Area = {
-  routes: { Focus: FocusScreen, FocusStats: FocusStatsScreen },
+  preload,
+  routes: { Focus: part('FocusScreen'), FocusStats: part('FocusStatsScreen') },
   quickAction: {
     label: t('focus.title'),
     icon: 'timer',

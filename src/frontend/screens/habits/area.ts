@@ -1,9 +1,7 @@
+import { loadOnDemand } from '../../components/common/loadOnDemand';
 import { t } from '../../i18n';
 import type { Area } from '../../navigation/area';
 import { TodaysHabits } from './components/TodaysHabits';
-import { HabitDetailScreen } from './detail/HabitDetailScreen';
-import { HabitEditorScreen } from './editor/HabitEditorScreen';
-import { HabitsScreen } from './HabitsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -14,14 +12,17 @@ declare global {
   }
 }
 
+const { part, preload } = loadOnDemand(() => import('./screens'));
+
 export const habitsArea: Area = {
-  routes: { HabitDetail: HabitDetailScreen, HabitEditor: HabitEditorScreen },
+  preload,
+  routes: { HabitDetail: part('HabitDetailScreen'), HabitEditor: part('HabitEditorScreen') },
   tab: {
     name: 'Habits',
     title: t('habits.title'),
     icon: 'flame-outline',
     activeIcon: 'flame',
-    screen: HabitsScreen,
+    screen: part('HabitsScreen'),
   },
   quickAction: {
     label: t('habits.new'),

@@ -1,8 +1,6 @@
+import { loadOnDemand } from '../../components/common/loadOnDemand';
 import { t } from '../../i18n';
 import type { Area } from '../../navigation/area';
-import { AchievementsScreen } from './achievements/AchievementsScreen';
-import { PastWeeksScreen } from './challenges/PastWeeksScreen';
-import { XpHistoryScreen } from './history/XpHistoryScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -14,8 +12,15 @@ declare global {
   }
 }
 
+const { part, preload } = loadOnDemand(() => import('./screens'));
+
 export const progressArea: Area = {
-  routes: { Achievements: AchievementsScreen, PastWeeks: PastWeeksScreen, XpHistory: XpHistoryScreen },
+  preload,
+  routes: {
+    Achievements: part('AchievementsScreen'),
+    PastWeeks: part('PastWeeksScreen'),
+    XpHistory: part('XpHistoryScreen'),
+  },
   headerButton: {
     label: t('progress.achievements.title'),
     icon: 'trophy-outline',

@@ -1,7 +1,6 @@
+import { loadOnDemand } from '../../components/common/loadOnDemand';
 import { t } from '../../i18n';
 import type { Area } from '../../navigation/area';
-import { PreferencesScreen } from './PreferencesScreen';
-import { PrivacyScreen } from './PrivacyScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -12,8 +11,11 @@ declare global {
   }
 }
 
+const { part, preload } = loadOnDemand(() => import('./screens'));
+
 export const settingsArea: Area = {
-  routes: { Preferences: PreferencesScreen, Privacy: PrivacyScreen },
+  preload,
+  routes: { Preferences: part('PreferencesScreen'), Privacy: part('PrivacyScreen') },
   headerButton: {
     label: t('settings.open'),
     icon: 'person-outline',

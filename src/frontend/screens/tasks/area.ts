@@ -1,7 +1,6 @@
+import { loadOnDemand } from '../../components/common/loadOnDemand';
 import { t } from '../../i18n';
 import type { Area } from '../../navigation/area';
-import { BoardScreen } from './board/BoardScreen';
-import { TaskCardScreen } from './card/TaskCardScreen';
 import { DueTasks } from './DueTasks';
 import { openNewTask } from './openNewTask';
 
@@ -13,14 +12,17 @@ declare global {
   }
 }
 
+const { part, preload } = loadOnDemand(() => import('./screens'));
+
 export const tasksArea: Area = {
-  routes: { TaskCard: TaskCardScreen },
+  preload,
+  routes: { TaskCard: part('TaskCardScreen') },
   tab: {
     name: 'Tasks',
     title: t('tasks.title'),
     icon: 'checkbox-outline',
     activeIcon: 'checkbox',
-    screen: BoardScreen,
+    screen: part('BoardScreen'),
   },
   quickAction: {
     label: t('tasks.new'),

@@ -2,7 +2,7 @@ import { loadOnDemand } from '../../../components/common/loadOnDemand';
 import type { Exercise } from '../../../domain/body/records';
 import { useSelect } from '../../../hooks/useSelect';
 
-const useBundled = loadOnDemand(() => import('../../../domain/body/library'));
+const { useModule: useBundled } = loadOnDemand(() => import('../../../domain/body/library'));
 
 /** The person's own exercises, then the bundled ones. Undefined until those have loaded. */
 export function useLibrary(): readonly Exercise[] | undefined {

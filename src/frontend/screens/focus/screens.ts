@@ -1,0 +1,2 @@
+export { FocusScreen } from './FocusScreen';
+export { FocusStatsScreen } from './stats/FocusStatsScreen';

@@ -1,0 +1,3 @@
+export { AchievementsScreen } from './achievements/AchievementsScreen';
+export { PastWeeksScreen } from './challenges/PastWeeksScreen';
+export { XpHistoryScreen } from './history/XpHistoryScreen';

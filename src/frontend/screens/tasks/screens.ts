@@ -1,0 +1,2 @@
+export { BoardScreen } from './board/BoardScreen';
+export { TaskCardScreen } from './card/TaskCardScreen';
