@@ -4,7 +4,7 @@ import { address } from './address';
 
 const readable = (file: File): ChosenFile => ({
   size: file.size,
-  read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+  readAt: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
   release: () => undefined,
 });
 

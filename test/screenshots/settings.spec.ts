@@ -66,6 +66,7 @@ test.describe(() => {
     const file = await download(page, 'Export data');
     await damageStore(page, 'hardwon/1/lastBackups', '{"full":{"toString":0}}');
     await openSettings(page);
+    await shown(page, 'hit a problem').waitFor();
     await capture(page, 'fault-crash');
     await damageStore(page, 'hardwon/1/profile', '{"id":');
     await capture(page, 'fault-recovery');

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, restartApp } from './browser';
+import { button, restartApp, setInFront } from './browser';
 
 export const openSettings = (page) => button(page, 'Profile and settings').click();
 
@@ -30,6 +30,8 @@ export const fillDisk = (page, isFull) =>
   }, isFull);
 
 export async function damageStore(page, key, value) {
+  // Leaving writes what is waiting, which could otherwise mend the damage.
+  await setInFront(page, false);
   await page.evaluate((entry) => localStorage.setItem(...entry), [key, value]);
   await restartApp(page);
 }

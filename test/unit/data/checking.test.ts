@@ -84,7 +84,7 @@ test.each(
     [zip, 4000e6 + 1, 'The limit is 4,000 MB.'],
   ].map(([content, size, words]) => ({ content, size, words })),
 )('a file of $size bytes is refused without being read', async ({ content, size, words }) => {
-  const read = vi.fn(fileOf(content).read);
-  expect(explain(await inspectBackup({ size, read }, quietly))).toContain(words);
-  expect(read.mock.calls).toEqual([[0, 2]]);
+  const readAt = vi.fn(fileOf(content).readAt);
+  expect(explain(await inspectBackup({ size, readAt }, quietly))).toContain(words);
+  expect(readAt.mock.calls).toEqual([[0, 2]]);
 });

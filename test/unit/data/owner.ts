@@ -12,7 +12,7 @@ export const fileOf = (content) => {
   const bytes = Buffer.from(content);
   return {
     size: bytes.length,
-    read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+    readAt: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
   };
 };
 

@@ -13,7 +13,7 @@ export interface CheckedBackup extends Pick<RecordsFile, 'exported' | 'records'>
 
 const inMemory = (bytes: Uint8Array): ByteSource => ({
   size: bytes.length,
-  read: async (offset, length) => bytes.subarray(offset, offset + length),
+  readAt: async (offset, length) => bytes.subarray(offset, offset + length),
 });
 
 async function inspectZip(file: ByteSource, report: Report): Promise<CheckedBackup> {
@@ -31,9 +31,9 @@ async function inspectZip(file: ByteSource, report: Report): Promise<CheckedBack
   for (const name of photoNames) {
     const entry = entries.get(name);
     if (!entry) throw new BackupFault('backupEntryMissing', { name });
-    const read = (): Promise<Uint8Array> => readZipEntry(file, entry, BACKUP_LIMITS_MB.photo);
-    await read();
-    photos.set(name, read);
+    const unpack = (): Promise<Uint8Array> => readZipEntry(file, entry, BACKUP_LIMITS_MB.photo);
+    await unpack();
+    photos.set(name, unpack);
     await stretch(report, recordsShare, 1)(photos.size / photoNames.length);
   }
   return { kind: 'full', exported, records, photos };

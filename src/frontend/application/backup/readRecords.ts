@@ -31,7 +31,7 @@ async function readText(file: ByteSource, report: Report): Promise<string> {
   const pieces: string[] = [];
   for (let offset = 0; offset < file.size; offset += BYTES_AT_ONCE) {
     await report(offset / file.size);
-    const bytes = await file.read(offset, BYTES_AT_ONCE);
+    const bytes = await file.readAt(offset, BYTES_AT_ONCE);
     try {
       pieces.push(decoder.decode(bytes, { stream: true }));
     } catch {

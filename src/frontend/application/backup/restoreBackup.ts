@@ -18,8 +18,8 @@ async function addPhotos(
 ): Promise<OwnRecords['measurements']> {
   const inUse = new Set(photoNamesIn(current() ?? NO_RECORDS));
   const newNames = new Map<string | null, string>();
-  for (const [index, [name, read]] of [...backup.photos].entries()) {
-    const bytes = await read();
+  for (const [index, [name, unpack]] of [...backup.photos].entries()) {
+    const bytes = await unpack();
     const present = await photos.readBytes(name);
     if (!present || !sameBytes(present, bytes)) {
       if (present || inUse.has(name)) newNames.set(name, photoNameFor(newId()));

@@ -6,7 +6,7 @@ import type { ChosenFile } from '../../services/types/backup';
 // marks, which a few hundred photos are likely to hold by chance. Neither way checks a checksum.
 // So entries are found through the zip's own directory. Offsets are those of PKWARE's APPNOTE, 4.3.
 
-export type ByteSource = Pick<ChosenFile, 'size' | 'read'>;
+export type ByteSource = Pick<ChosenFile, 'size' | 'readAt'>;
 
 export interface ZipEntry {
   /** Without its folders: a zip that was unpacked and packed again often gains one. */
@@ -24,12 +24,12 @@ const HEADER_LENGTH = 30;
 const LONGEST_DIRECTORY = 16e6;
 
 async function viewOf(file: ByteSource, offset: number, length: number): Promise<DataView> {
-  const bytes = await file.read(offset, length);
+  const bytes = await file.readAt(offset, length);
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
 export const isZip = async (file: ByteSource): Promise<boolean> =>
-  strFromU8(await file.read(0, 2), true) === 'PK';
+  strFromU8(await file.readAt(0, 2), true) === 'PK';
 
 async function readDirectory(file: ByteSource): Promise<DataView> {
   const tailLength = Math.min(file.size, END.length + END.longestComment);
@@ -91,7 +91,7 @@ export async function readZipEntry(file: ByteSource, entry: ZipEntry, maxMb: num
     requireWithin(Math.max(size, packedSize), maxMb);
     const header = await viewOf(file, headerAt, HEADER_LENGTH);
     const start = headerAt + HEADER_LENGTH + header.getUint16(26, true) + header.getUint16(28, true);
-    const bytes = unpacked(entry, await file.read(start, packedSize));
+    const bytes = unpacked(entry, await file.readAt(start, packedSize));
     if (bytes && checksumOf(bytes) === checksum) return bytes;
   }
   throw new BackupFault('backupEntryDamaged', { name });

@@ -39,7 +39,7 @@ export const settings = {
     never: 'No backup yet',
     neverAbout: 'Your records live on this phone. Keep a copy somewhere else, in case you lose it.',
     last: 'Last backup {{age}}',
-    keepElsewhere: 'Keep the file somewhere other than this phone.',
+    keepElsewhere: 'Keep the file off this phone.',
     photosNever: 'It held no photos. A full backup adds them.',
     photosOlder: 'It held no photos. Those were last backed up {{age}}.',
     age: '{{count, number}} days ago',
@@ -55,7 +55,7 @@ export const settings = {
   restore: {
     name: 'Restore from a backup',
     about: 'Shows what a file holds, then asks',
-    returning: 'Used Hardwon before? Carry on from your file',
+    returning: 'New phone? Carry on from your file',
     checking: 'Checking the file',
     checkingAbout: 'Nothing changes until you say so.',
     ask: 'Restore this backup?',

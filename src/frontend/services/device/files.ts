@@ -12,7 +12,7 @@ function removeIfThere(entry: Directory | File): void {
 
 const readable = (file: File): ChosenFile => ({
   size: file.size,
-  async read(offset, length) {
+  async readAt(offset, length) {
     const handle = file.open(FileMode.ReadOnly);
     try {
       handle.offset = offset;

@@ -9,7 +9,7 @@ export type AppendBytes = (bytes: Uint8Array) => void;
 export interface ChosenFile {
   size: number;
   /** Gives fewer bytes where the file ends. */
-  read(offset: number, length: number): Promise<Uint8Array>;
+  readAt(offset: number, length: number): Promise<Uint8Array>;
   /** Removes the app's working copy. The person's own file stays. */
   release(): void;
 }
