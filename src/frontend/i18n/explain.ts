@@ -4,6 +4,8 @@ import type { english } from './english';
 
 export type WordedRefusal = Refusal<keyof typeof english.refusals>;
 
+export type WordedOutcome = WordedRefusal | { refused?: undefined };
+
 /** The words for a refusal. A code that has none in the catalogue is a type error here. */
 export function explain(refusal: WordedRefusal): string;
 export function explain(refusal: WordedRefusal | undefined): string | undefined;

@@ -51,7 +51,8 @@ export async function saveEntry(
   return outcome;
 }
 
-export function deleteEntry(keeper: EntryKeeper, { id, photoName }: Measurement): void {
-  const { refused } = keeper.store.send({ type: 'measurement/delete', id });
-  if (!refused && photoName) removeOnceSaved(keeper, photoName);
+export function deleteEntry(keeper: EntryKeeper, { id, photoName }: Measurement): Outcome {
+  const outcome = keeper.store.send({ type: 'measurement/delete', id });
+  if (!outcome.refused && photoName) removeOnceSaved(keeper, photoName);
+  return outcome;
 }

@@ -5,4 +5,5 @@ export { DaySheet } from './DaySheet';
 export { MenuSheet } from './MenuSheet';
 export { SearchSheet } from './SearchSheet';
 export { Sheet } from './Sheet';
+export { SheetRow } from './SheetRow';
 export { TimeSheet } from './TimeSheet';

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { Row } from '../../components/common';
 import { announce } from '../../components/feedback/snack';
-import { ConfirmSheet, CurrencySheet } from '../../components/sheets';
+import { ConfirmSheet, CurrencySheet, SheetRow } from '../../components/sheets';
 import { useSend } from '../../hooks/useRuntime';
 import { useSelect } from '../../hooks/useSelect';
 import { t } from '../../i18n';
@@ -10,7 +9,6 @@ import { explain } from '../../i18n/explain';
 export function CurrencySetting(): ReactNode {
   const send = useSend();
   const current = useSelect(({ profile }) => profile.currency);
-  const [isChoosing, setIsChoosing] = useState(false);
   const [wouldRound, setWouldRound] = useState<{ currency: string; warning: string }>();
 
   function switchTo(currency: string, mayRound = false): void {
@@ -23,16 +21,13 @@ export function CurrencySetting(): ReactNode {
 
   return (
     <>
-      <Row
+      <SheetRow
         icon="cash-outline"
         title={t('finance.currency.title')}
         value={current}
         chevron
-        onPress={() => setIsChoosing(true)}
+        sheet={(onClose) => <CurrencySheet value={current} onChoose={switchTo} onClose={onClose} />}
       />
-      {isChoosing && (
-        <CurrencySheet value={current} onChoose={switchTo} onClose={() => setIsChoosing(false)} />
-      )}
       {wouldRound && (
         <ConfirmSheet
           title={t('finance.currency.ask', wouldRound)}

@@ -1,37 +1,20 @@
 import type { ReactNode } from 'react';
-import { Chip, Chips, Field, Section } from '../../../components/common';
+import { Field, Section } from '../../../components/common';
+import { ChipChoice, type ChipChoiceProps } from '../../../components/form/ChipChoice';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
 import { BODY_LIMITS, EQUIPMENT, MUSCLE_GROUPS } from '../../../domain/body/records';
 import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import type { RouteProps } from '../../../navigation/area';
-import { DeleteButton } from '../components/DeleteButton';
 import { countName } from '../workoutWords';
 import { useCustomExercise } from './useLibrary';
 
-interface OneOfProps<Value> {
-  title: string;
-  values: readonly Value[];
-  chosen: Value;
-  nameOf: (value: Value) => string;
-  onChoose: (value: Value) => void;
-}
-
-function OneOf<Value>({ title, values, chosen, nameOf, onChoose }: OneOfProps<Value>): ReactNode {
+function ChipSection<Value>(choice: ChipChoiceProps<Value>): ReactNode {
   return (
-    <Section title={title}>
-      <Chips radioLabel={title}>
-        {values.map((value) => (
-          <Chip
-            key={String(value)}
-            role="radio"
-            label={nameOf(value)}
-            selected={value === chosen}
-            onPress={() => onChoose(value)}
-          />
-        ))}
-      </Chips>
+    <Section title={choice.label}>
+      <ChipChoice {...choice} />
     </Section>
   );
 }
@@ -56,8 +39,9 @@ export function ExerciseEditorScreen({ route }: RouteProps<'ExerciseEditor'>): R
       trailing={
         exercise && (
           <DeleteButton
-            subject="exercise"
-            name={exercise.name}
+            title={t('body.exercise.delete.title', { name: exercise.name })}
+            body={t('body.exercise.delete.body')}
+            confirm={{ label: t('body.exercise.delete.confirm') }}
             onDelete={() => send({ type: 'exercise/delete', id: exercise.id })}
           />
         )
@@ -72,26 +56,26 @@ export function ExerciseEditorScreen({ route }: RouteProps<'ExerciseEditor'>): R
         limit={BODY_LIMITS.name}
         autoFocus={id === undefined}
       />
-      <OneOf
-        title={t('body.exercise.muscleGroup')}
+      <ChipSection
+        label={t('body.exercise.muscleGroup')}
         values={MUSCLE_GROUPS}
-        chosen={form.values.muscleGroup}
-        nameOf={(group) => t(`body.muscles.${group}`)}
-        onChoose={(muscleGroup) => form.set({ muscleGroup })}
+        value={form.values.muscleGroup}
+        faceOf={(group) => ({ label: t(`body.muscles.${group}`) })}
+        onChange={(muscleGroup) => form.set({ muscleGroup })}
       />
-      <OneOf
-        title={t('body.exercise.equipment')}
+      <ChipSection
+        label={t('body.exercise.equipment')}
         values={EQUIPMENT}
-        chosen={form.values.equipment}
-        nameOf={(equipment) => t(`body.equipment.${equipment}`)}
-        onChoose={(equipment) => form.set({ equipment })}
+        value={form.values.equipment}
+        faceOf={(equipment) => ({ label: t(`body.equipment.${equipment}`) })}
+        onChange={(equipment) => form.set({ equipment })}
       />
-      <OneOf
-        title={t('body.exercise.countedIn')}
+      <ChipSection
+        label={t('body.exercise.countedIn')}
         values={[false, true]}
-        chosen={form.values.timed}
-        nameOf={countName}
-        onChoose={(timed) => form.set({ timed })}
+        value={form.values.timed}
+        faceOf={(timed) => ({ label: countName(timed) })}
+        onChange={(timed) => form.set({ timed })}
       />
       <Section title={t('body.exercise.notes')} aside={t('body.optional')}>
         {TIPS.map((tips) => (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { BlankSlate, Chip, Chips, SearchField } from '../../../components/common';
+import { BlankSlate, SearchField } from '../../../components/common';
+import { ChipChoice } from '../../../components/form/ChipChoice';
 import { MUSCLE_GROUPS } from '../../../domain/body/records';
 import { t } from '../../../i18n';
 import type { ExerciseQuery } from './findExercises';
@@ -17,17 +18,14 @@ export function ExerciseFilters({ query, onChange }: ExerciseFiltersProps): Reac
         value={query.text}
         onChange={(text) => onChange({ ...query, text })}
       />
-      <Chips scrolls radioLabel={t('body.exercise.muscleGroup')}>
-        {[null, ...MUSCLE_GROUPS].map((muscleGroup) => (
-          <Chip
-            key={muscleGroup ?? 'all'}
-            role="radio"
-            label={t(muscleGroup ? `body.muscles.${muscleGroup}` : 'body.exercise.allMuscles')}
-            selected={muscleGroup === query.muscleGroup}
-            onPress={() => onChange({ ...query, muscleGroup })}
-          />
-        ))}
-      </Chips>
+      <ChipChoice
+        scrolls
+        label={t('body.exercise.muscleGroup')}
+        values={[null, ...MUSCLE_GROUPS]}
+        value={query.muscleGroup}
+        faceOf={(group) => ({ label: t(group ? `body.muscles.${group}` : 'body.exercise.allMuscles') })}
+        onChange={(muscleGroup) => onChange({ ...query, muscleGroup })}
+      />
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Row, Rows } from '../../../components/common';
+import { Icon, Rows } from '../../../components/common';
+import { SheetRow } from '../../../components/sheets';
 import { type EntryPair, newestEntries } from '../../../domain/body/measurements';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
@@ -17,7 +18,6 @@ interface ComparedEntryProps {
 
 export function ComparedEntry({ pair, side, onChoose }: ComparedEntryProps): ReactNode {
   const measurements = useSelect((state) => state.measurements);
-  const [isChoosing, setIsChoosing] = useState(false);
   const entry = pair[side];
   const other = side === 'earlier' ? pair.later : pair.earlier;
   const day = useFormats().date(entry.date, useToday());
@@ -28,22 +28,21 @@ export function ComparedEntry({ pair, side, onChoose }: ComparedEntryProps): Rea
         <Photo name={entry.photoName} label={t('body.photo.from', { day })} />
       )}
       <Rows>
-        <Row
+        <SheetRow
           title={title}
           detail={day}
           value={<Icon name="chevron-down" size={16} color="muted" />}
-          onPress={() => setIsChoosing(true)}
+          sheet={(onClose) => (
+            <EntrySheet
+              title={title}
+              entries={newestEntries(measurements).filter((each) => each !== other)}
+              chosen={entry}
+              onChoose={({ id }) => onChoose([id, other.id])}
+              onClose={onClose}
+            />
+          )}
         />
       </Rows>
-      {isChoosing && (
-        <EntrySheet
-          title={title}
-          entries={newestEntries(measurements).filter((each) => each !== other)}
-          chosen={entry}
-          onChoose={({ id }) => onChoose([id, other.id])}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FieldNote, Row, Rows, Section, Segments } from '../../../components/common';
-import { DaySheet } from '../../../components/sheets';
+import { FieldNote, Rows, Section, Segments } from '../../../components/common';
+import { DaySheet, SheetRow } from '../../../components/sheets';
 import type { Day } from '../../../domain/calendar/day';
 import { useSend } from '../../../hooks/useRuntime';
 import { useSelect, useToday } from '../../../hooks/useSelect';
@@ -17,30 +17,28 @@ interface EntryDateProps {
 export function EntryDate({ value, error, onChange }: EntryDateProps): ReactNode {
   const today = useToday();
   const day = useFormats().longDay(value, today);
-  const [isChoosing, setIsChoosing] = useState(false);
   const title = t('body.entry.date');
   return (
     <View>
       <Rows>
-        <Row
+        <SheetRow
           chevron
           icon="calendar-outline"
           title={day}
           label={`${title}, ${day}`}
-          onPress={() => setIsChoosing(true)}
+          sheet={(onClose) => (
+            <DaySheet
+              title={title}
+              value={value}
+              today={today}
+              latest={today}
+              onChoose={onChange}
+              onClose={onClose}
+            />
+          )}
         />
       </Rows>
       <FieldNote collapses error={error} />
-      {isChoosing && (
-        <DaySheet
-          title={title}
-          value={value}
-          today={today}
-          latest={today}
-          onChoose={onChange}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deleteEntry, saveEntry } from '../../../application/effects/entryPhotos';
 import { Field, Section } from '../../../components/common';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
 import { METRICS, type Metric } from '../../../domain/body/records';
@@ -12,7 +13,6 @@ import { t } from '../../../i18n';
 import type { RouteProps } from '../../../navigation/area';
 import type { PickedPhoto } from '../../../services/types/photos';
 import { space } from '../../../theme';
-import { DeleteButton } from '../components/DeleteButton';
 import { useBodyWords } from '../useBodyWords';
 import { EntryDate, UnitsChoice } from './EntryChoices';
 import { PhotoField } from './PhotoField';
@@ -50,7 +50,16 @@ export function EntryEditorScreen({ route }: RouteProps<'EntryEditor'>): ReactNo
   return (
     <FormScreen
       title={t(id === undefined ? 'body.entry.new' : 'body.entry.edit')}
-      trailing={entry && <DeleteButton subject="entry" onDelete={() => deleteEntry(runtime, entry)} />}
+      trailing={
+        entry && (
+          <DeleteButton
+            title={t('body.entry.delete.title')}
+            body={t('body.entry.delete.body')}
+            confirm={{ label: t('body.entry.delete.confirm') }}
+            onDelete={() => deleteEntry(runtime, entry)}
+          />
+        )
+      }
       isDirty={form.isDirty || picked !== undefined}
       saveButton={{ disabled: isPicking }}
       onSave={async () =>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { Chip, Chips, RowSlice } from '../../../components/common';
+import { RowSlice } from '../../../components/common';
+import { ChipChoice } from '../../../components/form/ChipChoice';
 import { Sheet } from '../../../components/sheets';
 import type { Measurement } from '../../../domain/body/records';
 import { t } from '../../../i18n';
@@ -25,17 +26,13 @@ export function EntrySheet({ title, entries, chosen, onChoose, onClose }: EntryS
   return (
     <Sheet holdsList title={title} onClose={onClose}>
       {years.length > 1 && (
-        <Chips radioLabel={t('body.trend.spans.year')}>
-          {years.map((each) => (
-            <Chip
-              key={each}
-              role="radio"
-              label={each}
-              selected={each === year}
-              onPress={() => setYear(each)}
-            />
-          ))}
-        </Chips>
+        <ChipChoice
+          label={t('body.trend.spans.year')}
+          values={years}
+          value={year}
+          faceOf={(label) => ({ label })}
+          onChange={setYear}
+        />
       )}
       <View role="radiogroup" aria-label={title} style={arrange.fill}>
         <FlatList

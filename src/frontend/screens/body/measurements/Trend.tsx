@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { LineChart } from '../../../components/charts';
-import { Chip, Chips, Segments } from '../../../components/common';
+import { Segments } from '../../../components/common';
+import { ChipChoice } from '../../../components/form/ChipChoice';
 import { SPANS, type Span, newestEntries, readingsWithin, trendOf } from '../../../domain/body/measurements';
 import { METRICS } from '../../../domain/body/records';
 import { useSelect, useToday } from '../../../hooks/useSelect';
@@ -23,17 +24,14 @@ export function Trend(): ReactNode {
   const within = readingsWithin(readings, span, today);
   return (
     <>
-      <Chips scrolls radioLabel={t('body.trend.metric')}>
-        {METRICS.map((each) => (
-          <Chip
-            key={each}
-            role="radio"
-            label={t(`body.metrics.${each}`)}
-            selected={each === metric}
-            onPress={() => setMetric(each)}
-          />
-        ))}
-      </Chips>
+      <ChipChoice
+        scrolls
+        label={t('body.trend.metric')}
+        values={METRICS}
+        value={metric}
+        faceOf={(each) => ({ label: t(`body.metrics.${each}`) })}
+        onChange={setMetric}
+      />
       <TrendHero metric={metric} span={span} latest={readings.at(-1)} within={within} />
       <Segments
         label={t('body.trend.span')}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Field, FieldNote, Section, cardLook } from '../../../components/common';
 import { DragList } from '../../../components/drag/DragList';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
 import { usualPlanFor } from '../../../domain/body/exercises';
@@ -11,7 +12,6 @@ import { useSend, useServices } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import type { RouteProps } from '../../../navigation/area';
-import { DeleteButton } from '../components/DeleteButton';
 import { ExercisePicker } from '../exercises/ExercisePicker';
 import { PlanRow } from './PlanRow';
 
@@ -79,8 +79,9 @@ export function BuilderScreen({ route }: RouteProps<'WorkoutBuilder'>): ReactNod
       trailing={
         template && (
           <DeleteButton
-            subject="template"
-            name={template.name}
+            title={t('body.template.delete.title', { name: template.name })}
+            body={t('body.template.delete.body')}
+            confirm={{ label: t('body.template.delete.confirm') }}
             onDelete={() => send({ type: 'template/delete', id: template.id })}
           />
         )

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider, IconButton, Row, Stepper, Text } from '../../../components/common';
+import { Divider, Row, Stepper, Text } from '../../../components/common';
+import { ReorderButtons } from '../../../components/drag/ReorderButtons';
 import { REST_STEP_SEC, repStepOf } from '../../../domain/body/exercises';
 import { BODY_RANGES, type TemplateItem } from '../../../domain/body/records';
 import { t } from '../../../i18n';
@@ -49,29 +50,12 @@ function PlanControls({ item, place, onChange, onMove, onRemove }: PlanControlsP
           />
         </View>
       ))}
-      <View style={arrange.row}>
-        <IconButton
-          look="raised"
-          icon="arrow-up"
-          label={t('common.moveUp')}
-          disabled={place.index === 0}
-          onPress={() => onMove(-1)}
-        />
-        <IconButton
-          look="raised"
-          icon="arrow-down"
-          label={t('common.moveDown')}
-          disabled={place.index === place.count - 1}
-          onPress={() => onMove(1)}
-        />
-        <IconButton
-          look="raised"
-          icon="trash-outline"
-          color="bad"
-          label={t('body.template.removeExercise')}
-          onPress={onRemove}
-        />
-      </View>
+      <ReorderButtons
+        place={place}
+        onMove={onMove}
+        removeLabel={t('body.template.removeExercise')}
+        onRemove={onRemove}
+      />
     </View>
   );
 }

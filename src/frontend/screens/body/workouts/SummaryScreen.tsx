@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, HeroCard, Icon, Section, Text } from '../../../components/common';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { Body, Screen } from '../../../components/layout';
 import { recordSetIn } from '../../../domain/body/history';
 import type { PerformedExercise, WorkoutSession } from '../../../domain/body/records';
@@ -12,7 +13,6 @@ import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import type { RouteProps } from '../../../navigation/area';
 import { arrange, radius, space, tone } from '../../../theme';
-import { DeleteButton } from '../components/DeleteButton';
 import { HeroName } from '../components/HeroName';
 import { useBodyWords } from '../useBodyWords';
 import { WorkoutTotals } from './WorkoutTotals';
@@ -65,7 +65,14 @@ export function SummaryScreen({ route }: RouteProps<'WorkoutSummary'>): ReactNod
   return (
     <Screen
       title={t(justFinished ? 'body.summary.finished' : 'body.summary.title')}
-      trailing={<DeleteButton subject="summary" onDelete={() => send({ type: 'workout/delete', id })} />}
+      trailing={
+        <DeleteButton
+          title={t('body.summary.delete.title')}
+          body={t('body.summary.delete.body')}
+          confirm={{ label: t('body.summary.delete.confirm') }}
+          onDelete={() => send({ type: 'workout/delete', id })}
+        />
+      }
       actions={
         justFinished && (
           <Button label={t('body.summary.done')} onPress={navigation.goBack} style={arrange.fill} />

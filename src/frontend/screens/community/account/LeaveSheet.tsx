@@ -12,7 +12,7 @@ const WAYS_OUT = {
   close: { leave: closeAccount, needsServer: true },
 };
 
-export type WayOut = keyof typeof WAYS_OUT;
+type WayOut = keyof typeof WAYS_OUT;
 
 /** Says what goes and what stays before signing out or deleting the account. */
 export function LeaveSheet({ way, onClose }: { way: WayOut; onClose: () => void }): ReactNode {

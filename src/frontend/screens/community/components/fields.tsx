@@ -1,18 +1,12 @@
-import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { NICKNAME_LENGTH, PASSWORD_LENGTH } from '../../../../contract/limits';
 import { Field, type FieldProps, IconButton } from '../../../components/common';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
 
-/** Takes the focus with its error, which scrolls both into view on a small screen. */
-function AccountField({ ref, ...field }: FieldProps): ReactNode {
-  const input = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => input.current as TextInput);
-  useEffect(() => {
-    if (field.error) input.current?.focus();
-  }, [field.error]);
-  return <Field ref={input} autoCapitalize="none" autoCorrect={false} {...field} />;
+function AccountField(field: FieldProps): ReactNode {
+  return <Field autoCapitalize="none" autoCorrect={false} {...field} />;
 }
 
 export function EmailField(field: Partial<FieldProps>): ReactNode {

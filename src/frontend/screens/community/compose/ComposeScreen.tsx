@@ -5,8 +5,9 @@ import { MAX_POST_LENGTH } from '../../../../contract/limits';
 import type { Post } from '../../../../contract/schemas/posts';
 import { publishPost } from '../../../application/community/publishPost';
 import { openDraft, postChoices, todaysPost } from '../../../application/selectors/community';
-import { Field, IconButton } from '../../../components/common';
+import { Field } from '../../../components/common';
 import { announce, offerUndo } from '../../../components/feedback/snack';
+import { TrashButton } from '../../../components/form/DeleteButton';
 import { FormBody, Screen } from '../../../components/layout';
 import { checkLength } from '../../../domain/text/typedText';
 import { useSend, useServices } from '../../../hooks/useRuntime';
@@ -32,14 +33,7 @@ function DiscardDraft({ onDiscard }: { onDiscard: () => void }): ReactNode {
     offerUndo(t('community.compose.discarded'), () => choose(draft));
     onDiscard();
   };
-  return (
-    <IconButton
-      look="outlined"
-      icon="trash-outline"
-      label={t('community.compose.discard')}
-      onPress={discard}
-    />
-  );
+  return <TrashButton label={t('community.compose.discard')} onPress={discard} />;
 }
 
 export function ComposeScreen(): ReactNode {

@@ -1,13 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { removalOf } from '../../../domain/finance/accounts';
 import type { Account } from '../../../domain/finance/records';
 import { balanceOf } from '../../../domain/finance/totals';
+import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
-import { DeleteButton } from '../components/DeleteButton';
 import { useBooks, useMoney } from '../useBooks';
 
 export function RemoveAccount({ account }: { account: Account }): ReactNode {
+  const send = useSend();
   const navigation = useNavigation();
   const books = useBooks();
   const money = useMoney();
@@ -23,7 +25,7 @@ export function RemoveAccount({ account }: { account: Account }): ReactNode {
         balance: money.format(balanceOf(books, account)),
       })}
       confirm={removal === 'emptyFirst' ? { label, look: 'primary', onPress: transferRest } : { label }}
-      action={{ type: 'account/remove', id }}
+      onDelete={() => send({ type: 'account/remove', id })}
     />
   );
 }

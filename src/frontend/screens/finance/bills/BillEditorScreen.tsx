@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Banner, Field } from '../../../components/common';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
 import { dayIn } from '../../../domain/calendar/month';
@@ -11,18 +12,18 @@ import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import type { RouteProps } from '../../../navigation/area';
-import { DeleteButton } from '../components/DeleteButton';
 import { MoneyField } from '../components/MoneyField';
 import { PickRow, PickRows } from '../components/PickRows';
 import { useBooks, useMoney } from '../useBooks';
 
 function DeleteBill({ bill: { id, name } }: { bill: PlannedBill }): ReactNode {
+  const send = useSend();
   return (
     <DeleteButton
       title={t('finance.deleteNamed', { name })}
       body={t('finance.bills.delete.body')}
       confirm={{ label: t('finance.bills.delete.confirm') }}
-      action={{ type: 'bill/delete', id }}
+      onDelete={() => send({ type: 'bill/delete', id })}
     />
   );
 }

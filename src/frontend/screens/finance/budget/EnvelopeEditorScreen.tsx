@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Banner, Field } from '../../../components/common';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
 import { allocationTo, assignmentOf, budgetOf, offerFor } from '../../../domain/finance/budget';
@@ -9,7 +10,6 @@ import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import type { RouteProps } from '../../../navigation/area';
-import { DeleteButton } from '../components/DeleteButton';
 import { MoneyField } from '../components/MoneyField';
 import { useBooks, useMoney } from '../useBooks';
 
@@ -29,7 +29,7 @@ export function EnvelopeEditorScreen({ route }: RouteProps<'EnvelopeEditor'>): R
       title={t('finance.deleteNamed', { name: envelope.name })}
       body={t('finance.budget.delete.body')}
       confirm={{ label: t('finance.budget.delete.confirm') }}
-      action={{ type: 'envelope/delete', id: envelope.id }}
+      onDelete={() => send({ type: 'envelope/delete', id: envelope.id })}
     />
   );
   return (

@@ -1,7 +1,7 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { FieldNote, type IconName, Row, Rows } from '../../../components/common';
-import { type Choice, ChoiceSheet, DaySheet } from '../../../components/sheets';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FieldNote, type IconName, type RowProps, Rows } from '../../../components/common';
+import { type Choice, ChoiceSheet, DaySheet, SheetRow } from '../../../components/sheets';
 import type { Day } from '../../../domain/calendar/day';
 import { useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
@@ -21,33 +21,10 @@ export function PickRows({
   );
 }
 
-interface SheetRowProps {
-  title: string;
-  icon: IconName;
-  text: string;
-  sheet: (onClose: () => void) => ReactNode;
-}
-
 const LONGEST_BESIDE = 14;
 
-function SheetRow({ text, sheet, ...row }: SheetRowProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  function open(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-  return (
-    <>
-      <Row
-        {...row}
-        {...(text.length > LONGEST_BESIDE ? { detail: text } : { value: text })}
-        chevron
-        onPress={open}
-      />
-      {isOpen && sheet(() => setIsOpen(false))}
-    </>
-  );
-}
+const besideOrBelow = (text: string): Pick<RowProps, 'value' | 'detail'> =>
+  text.length > LONGEST_BESIDE ? { detail: text } : { value: text };
 
 export interface PickProps<Value> {
   title: string;
@@ -64,7 +41,8 @@ export function PickRow<Value>({
     <SheetRow
       title={pick.title}
       icon={icon}
-      text={chosen?.title ?? t('finance.choose')}
+      {...besideOrBelow(chosen?.title ?? t('finance.choose'))}
+      chevron
       sheet={(onClose) => <ChoiceSheet {...pick} onClose={onClose} />}
     />
   );
@@ -77,7 +55,8 @@ export function DayRow(pick: PickProps<Day> & { earliest?: Day }): ReactNode {
     <SheetRow
       title={pick.title}
       icon="calendar-outline"
-      text={formats.nearDay(pick.value, today)}
+      {...besideOrBelow(formats.nearDay(pick.value, today))}
+      chevron
       sheet={(onClose) => <DaySheet {...pick} today={today} onClose={onClose} />}
     />
   );

@@ -1,14 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { Rows } from '../../../components/common';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { usualAccountId } from '../../../domain/finance/accounts';
 import type { FinanceGoal } from '../../../domain/finance/records';
 import { savedIn } from '../../../domain/finance/totals';
+import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import { AccountPick } from '../components/AccountPick';
-import { DeleteButton } from '../components/DeleteButton';
 import { useBooks, useMoney } from '../useBooks';
 
 export function DeleteGoal({ goal }: { goal: FinanceGoal }): ReactNode {
+  const send = useSend();
   const books = useBooks();
   const money = useMoney();
   const [accountId, setAccountId] = useState(usualAccountId(books, goal.auto?.sourceAccountId));
@@ -22,7 +24,7 @@ export function DeleteGoal({ goal }: { goal: FinanceGoal }): ReactNode {
           : t('finance.goals.delete.body')
       }
       confirm={{ label: t('finance.goals.delete.confirm') }}
-      action={{ type: 'financeGoal/delete', id: goal.id, accountId }}
+      onDelete={() => send({ type: 'financeGoal/delete', id: goal.id, accountId })}
     >
       {saved > 0 && (
         <Rows>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
 import { addMonths, firstDayOf, monthOf } from '../../../domain/calendar/month';
 import { PAY_FREQUENCIES } from '../../../domain/finance/records';
 import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
-import { DeleteButton } from '../components/DeleteButton';
 import { FrequencyChoice } from '../components/FrequencyChoice';
 import { MoneyField } from '../components/MoneyField';
 import { DayRow, PickRows } from '../components/PickRows';
@@ -25,7 +25,7 @@ export function IncomePlanScreen(): ReactNode {
       title={t('finance.pay.delete.title')}
       body={t('finance.pay.delete.body')}
       confirm={{ label: t('finance.pay.delete.confirm') }}
-      action={{ type: 'incomePlan/delete' }}
+      onDelete={() => send({ type: 'incomePlan/delete' })}
     />
   );
   return (

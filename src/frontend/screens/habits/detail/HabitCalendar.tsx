@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 import { type DayFace, MonthCalendar } from '../../../components/calendar/MonthCalendar';
 import { Card, Text } from '../../../components/common';
 import { Legend } from '../../../components/common/Legend';
-import { announce } from '../../../components/feedback/snack';
+import { announceIfRefused } from '../../../components/feedback/snack';
 import type { Day } from '../../../domain/calendar/day';
 import { type Month, monthOf } from '../../../domain/calendar/month';
 import { EDITABLE_DAYS, editableDays, startOf } from '../../../domain/habits/habit';
 import { type HabitHistory, statusOn } from '../../../domain/habits/history';
 import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
-import { explain } from '../../../i18n/explain';
 import { space } from '../../../theme';
 import { DAY_FACES } from '../dayFaces';
 
@@ -33,8 +32,9 @@ export function HabitCalendar({ history, month, onChange }: HabitCalendarProps):
   }
 
   function toggleDay(day: Day): void {
-    const outcome = send({ type: 'habit/tick', id: habit.id, day, done: statusOn(history, day) !== 'done' });
-    if (outcome.refused) announce(explain(outcome));
+    announceIfRefused(
+      send({ type: 'habit/tick', id: habit.id, day, done: statusOn(history, day) !== 'done' }),
+    );
   }
 
   return (

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { habitById, historyOf } from '../../../application/selectors/habits';
-import { Banner, BlankSlate, Button, Figures } from '../../../components/common';
+import { Banner, Button, Figures } from '../../../components/common';
 import { Body, Screen } from '../../../components/layout';
+import { GoneScreen } from '../../../components/layout/GoneScreen';
 import { type Month, monthOf } from '../../../domain/calendar/month';
 import { isPaused } from '../../../domain/habits/habit';
 import type { HabitHistory } from '../../../domain/habits/history';
@@ -60,20 +61,18 @@ export function HabitDetailScreen({ route }: RouteProps<'HabitDetail'>): ReactNo
     return habit && historyOf(state, habit);
   });
 
-  // A reminder that has already rung can outlive its habit.
   if (!history) {
     return (
-      <Screen title={t('habits.title')}>
-        <BlankSlate
-          icon="flame"
-          title={t('habits.gone.title')}
-          body={t('habits.gone.body')}
-          action={{
-            label: t('habits.gone.action'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'Habits' }, { pop: true }),
-          }}
-        />
-      </Screen>
+      <GoneScreen
+        heading={t('habits.title')}
+        icon="flame"
+        title={t('habits.gone.title')}
+        body={t('habits.gone.body')}
+        action={{
+          label: t('habits.gone.action'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Habits' }, { pop: true }),
+        }}
+      />
     );
   }
 

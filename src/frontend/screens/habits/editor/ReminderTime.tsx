@@ -1,7 +1,6 @@
-import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { IconButton, Row, Rows } from '../../../components/common';
-import { TimeSheet } from '../../../components/sheets';
+import type { ReactNode } from 'react';
+import { IconButton, Rows } from '../../../components/common';
+import { SheetRow, TimeSheet } from '../../../components/sheets';
 import type { ClockTime } from '../../../domain/calendar/wallClock';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
@@ -15,7 +14,6 @@ interface ReminderTimeProps {
 
 export function ReminderTime({ value, onChange }: ReminderTimeProps): ReactNode {
   const formats = useFormats();
-  const [isChoosing, setIsChoosing] = useState(false);
   const clear = (
     <IconButton
       icon="close"
@@ -25,32 +23,24 @@ export function ReminderTime({ value, onChange }: ReminderTimeProps): ReactNode 
     />
   );
   return (
-    <>
-      <Rows>
-        <Row
-          icon="notifications-outline"
-          titleKind="body"
-          title={
-            value ? t('habits.remindsAt', { time: formats.time(value) }) : t('habits.editor.addReminder')
-          }
-          titleColor={value ? undefined : 'muted'}
-          detail={value && t('habits.editor.reminderHint')}
-          chevron={!value}
-          after={value && clear}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsChoosing(true);
-          }}
-        />
-      </Rows>
-      {isChoosing && (
-        <TimeSheet
-          title={t('habits.editor.reminder')}
-          value={value ?? SUGGESTED_TIME}
-          onChoose={onChange}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
-    </>
+    <Rows>
+      <SheetRow
+        icon="notifications-outline"
+        titleKind="body"
+        title={value ? t('habits.remindsAt', { time: formats.time(value) }) : t('habits.editor.addReminder')}
+        titleColor={value ? undefined : 'muted'}
+        detail={value && t('habits.editor.reminderHint')}
+        chevron={!value}
+        after={value && clear}
+        sheet={(onClose) => (
+          <TimeSheet
+            title={t('habits.editor.reminder')}
+            value={value ?? SUGGESTED_TIME}
+            onChoose={onChange}
+            onClose={onClose}
+          />
+        )}
+      />
+    </Rows>
   );
 }

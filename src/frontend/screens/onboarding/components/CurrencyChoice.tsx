@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
-import { Banner, IconTile, Row, Rows } from '../../../components/common';
-import { CurrencySheet } from '../../../components/sheets';
+import type { ReactNode } from 'react';
+import { Banner, IconTile, Rows } from '../../../components/common';
+import { CurrencySheet, SheetRow } from '../../../components/sheets';
 import { findCurrency } from '../../../domain/money/currencies';
 import { t } from '../../../i18n';
 
@@ -11,22 +11,20 @@ export function CurrencyChoice({
   value: string;
   onChange: (code: string) => void;
 }): ReactNode {
-  const [isChoosing, setIsChoosing] = useState(false);
   return (
     <>
       <Rows>
-        <Row
+        <SheetRow
           label={`${t('onboarding.currency.label')}, ${value}`}
           leading={<IconTile name="cash" size={48} />}
           title={value}
           titleKind="strong"
           detail={findCurrency(value)?.name}
           chevron
-          onPress={() => setIsChoosing(true)}
+          sheet={(onClose) => <CurrencySheet value={value} onChoose={onChange} onClose={onClose} />}
         />
       </Rows>
       <Banner icon="lock-closed" text={t('onboarding.currency.privacy')} />
-      {isChoosing && <CurrencySheet value={value} onChoose={onChange} onClose={() => setIsChoosing(false)} />}
     </>
   );
 }

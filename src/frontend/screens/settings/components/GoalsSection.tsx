@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
-import { Button, Row, Rows, Section, Text } from '../../../components/common';
-import { ChoiceSheet, Sheet } from '../../../components/sheets';
-import { type Profile, goalOn } from '../../../domain/profile/profile';
+import type { ReactNode } from 'react';
+import { todaysGoal } from '../../../application/selectors/rewards';
+import { Button, Rows, Section, Text } from '../../../components/common';
+import { ChoiceSheet, Sheet, SheetRow } from '../../../components/sheets';
+import type { Profile } from '../../../domain/profile/profile';
 import { useSend } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
@@ -20,9 +21,7 @@ export function GoalsSection(): ReactNode {
   const send = useSend();
   const formats = useFormats();
   const { focusAreas, units } = useSelect(({ profile }) => profile);
-  const goal = useSelect(({ profile, today }) => goalOn(profile.dailyGoals, today));
-  const [sheet, setSheet] = useState<'goal' | 'areas' | 'units'>();
-  const close = (): void => setSheet(undefined);
+  const goal = useSelect(todaysGoal);
   const prefer = (changes: Partial<Pick<Profile, 'focusAreas' | 'units'>>): void =>
     void send({ type: 'profile/setPreferences', changes });
   const areaNames = focusAreas.map((area) => t(`onboarding.areas.${area}.name`)).join(', ');
@@ -30,51 +29,48 @@ export function GoalsSection(): ReactNode {
   return (
     <Section title={t('settings.goals.title')}>
       <Rows>
-        <Row
+        <SheetRow
           icon="flash-outline"
           title={t('settings.goals.dailyGoal')}
           value={t('common.xp', { xp: formats.number(goal) })}
           chevron
-          onPress={() => setSheet('goal')}
+          sheet={(onClose) => <DailyGoalSheet goal={goal} onClose={onClose} />}
         />
-        <Row
+        <SheetRow
           icon="compass-outline"
           title={t('settings.goals.focusAreas')}
           detail={areaNames || t('settings.goals.noAreas')}
           chevron
-          onPress={() => setSheet('areas')}
+          sheet={(onClose) => (
+            <Sheet
+              title={t('settings.goals.focusAreas')}
+              onClose={onClose}
+              footer={<Button label={t('settings.goals.done')} onPress={onClose} />}
+            >
+              <Text color="muted">{t('settings.goals.focusAreasNote')}</Text>
+              <FocusAreaChoice value={focusAreas} onChange={(areas) => prefer({ focusAreas: areas })} />
+            </Sheet>
+          )}
         />
         <CurrencySetting />
-        <Row
+        <SheetRow
           icon="scale-outline"
           title={t('settings.goals.units')}
           value={t(`settings.goals.${units}.short`)}
           chevron
-          onPress={() => setSheet('units')}
+          sheet={(onClose) => (
+            <ChoiceSheet
+              title={t('settings.goals.units')}
+              choices={UNIT_CHOICES}
+              value={units}
+              onChoose={(chosen) => prefer({ units: chosen })}
+              onClose={onClose}
+            >
+              <Text color="muted">{t('settings.goals.unitsNote')}</Text>
+            </ChoiceSheet>
+          )}
         />
       </Rows>
-      {sheet === 'goal' && <DailyGoalSheet goal={goal} onClose={close} />}
-      {sheet === 'areas' && (
-        <Sheet
-          title={t('settings.goals.focusAreas')}
-          onClose={close}
-          footer={<Button label={t('settings.goals.done')} onPress={close} />}
-        >
-          <Text color="muted">{t('settings.goals.focusAreasNote')}</Text>
-          <FocusAreaChoice value={focusAreas} onChange={(areas) => prefer({ focusAreas: areas })} />
-        </Sheet>
-      )}
-      {sheet === 'units' && (
-        <ChoiceSheet
-          title={t('settings.goals.units')}
-          choices={UNIT_CHOICES}
-          value={units}
-          onChoose={(chosen) => prefer({ units: chosen })}
-          onClose={close}
-        >
-          <Text color="muted">{t('settings.goals.unitsNote')}</Text>
-        </ChoiceSheet>
-      )}
     </Section>
   );
 }

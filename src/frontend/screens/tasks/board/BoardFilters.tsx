@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Chips, IconButton, SearchField } from '../../../components/common';
+import { IconButton, SearchField } from '../../../components/common';
+import { ChipChoice } from '../../../components/form/ChipChoice';
 import type { BoardFilter } from '../../../domain/tasks/columns';
 import { t } from '../../../i18n';
 import { arrange, space } from '../../../theme';
@@ -25,19 +26,18 @@ export function BoardFilters({
     <View style={styles.filters}>
       <View style={arrange.tightRow}>
         <View style={arrange.fill}>
-          <Chips scrolls radioLabel={t('tasks.board.filter')}>
-            {CHOICES.map((priority) => (
-              <Chip
-                key={priority}
-                role="radio"
-                label={t(`tasks.priority.${priority ?? 'all'}`)}
-                icon={priority ? 'flag' : undefined}
-                iconColor={priority ?? undefined}
-                selected={priority === filter.priority}
-                onPress={() => onChange({ ...filter, priority })}
-              />
-            ))}
-          </Chips>
+          <ChipChoice
+            scrolls
+            label={t('tasks.board.filter')}
+            values={CHOICES}
+            value={filter.priority}
+            faceOf={(priority) =>
+              priority
+                ? { label: t(`tasks.priority.${priority}`), icon: 'flag', iconColor: priority }
+                : { label: t('tasks.priority.all') }
+            }
+            onChange={(priority) => onChange({ ...filter, priority })}
+          />
         </View>
         <IconButton
           icon={isSearching ? 'close' : 'search-outline'}

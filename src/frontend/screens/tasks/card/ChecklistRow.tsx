@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { taskById } from '../../../application/selectors/tasks';
-import { Divider, FieldNote, IconButton, Input, Tick } from '../../../components/common';
-import { announce, offerUndo } from '../../../components/feedback/snack';
+import { Divider, FieldNote, Input, Tick } from '../../../components/common';
+import { ReorderButtons } from '../../../components/drag/ReorderButtons';
+import { announceIfRefused, offerUndo } from '../../../components/feedback/snack';
 import { type ChecklistItem, TASK_LIMITS } from '../../../domain/tasks/task';
 import { checkLength } from '../../../domain/text/typedText';
 import { useSend, useServices } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { explain } from '../../../i18n/explain';
-import { arrange, space } from '../../../theme';
+import { space } from '../../../theme';
 import { bareField } from './bareField';
 import { useLineEdit } from './useLineEdit';
 
@@ -22,42 +23,23 @@ interface ItemPlace {
 
 function ItemButtons({ id, item, index }: ItemPlace): ReactNode {
   const send = useSend();
-  const isLast = useSelect((state) => taskById(state, id)?.checklist.length === index + 1);
-  const moveBy = (step: number): void =>
-    void send({ type: 'checklist/move', id, from: index, to: index + step });
+  const count = useSelect((state) => taskById(state, id)?.checklist.length ?? 0);
 
   function remove(): void {
     send({ type: 'checklist/remove', id, itemId: item.id });
-    offerUndo(t('tasks.checklist.removed'), () => {
-      const outcome = send({ type: 'checklist/restore', id, item, index });
-      if (outcome.refused) announce(explain(outcome));
-    });
+    offerUndo(t('tasks.checklist.removed'), () =>
+      announceIfRefused(send({ type: 'checklist/restore', id, item, index })),
+    );
   }
 
   return (
-    <View style={[arrange.row, styles.buttons]}>
-      <IconButton
-        look="raised"
-        icon="arrow-up"
-        label={t('common.moveUp')}
-        disabled={index === 0}
-        onPress={() => moveBy(-1)}
-      />
-      <IconButton
-        look="raised"
-        icon="arrow-down"
-        label={t('common.moveDown')}
-        disabled={isLast}
-        onPress={() => moveBy(1)}
-      />
-      <IconButton
-        look="raised"
-        icon="trash-outline"
-        color="bad"
-        label={t('tasks.checklist.remove')}
-        onPress={remove}
-      />
-    </View>
+    <ReorderButtons
+      place={{ index, count }}
+      onMove={(step) => send({ type: 'checklist/move', id, from: index, to: index + step })}
+      removeLabel={t('tasks.checklist.remove')}
+      onRemove={remove}
+      style={styles.buttons}
+    />
   );
 }
 

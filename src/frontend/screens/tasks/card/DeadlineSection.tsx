@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { wallClockOf } from '../../../application/selectors/tasks';
-import { Chip, Chips, IconButton, Row, Rows, Section } from '../../../components/common';
-import { DaySheet, TimeSheet } from '../../../components/sheets';
+import { Chip, Chips, IconButton, Rows, Section } from '../../../components/common';
+import { DaySheet, SheetRow, TimeSheet } from '../../../components/sheets';
 import { clockTime, hourOf } from '../../../domain/calendar/wallClock';
 import { QUICK_DAYS, dueOn, isOverdue, quickDays } from '../../../domain/tasks/deadline';
 import type { Deadline, Task } from '../../../domain/tasks/task';
@@ -21,13 +21,11 @@ export function DeadlineSection({
   const send = useSend();
   const formats = useFormats();
   const now = useSelect(wallClockOf);
-  const [sheet, setSheet] = useState<'day' | 'time'>();
   const days = quickDays(now.day);
   const chosenQuickDay = QUICK_DAYS.find((name) => days[name] === deadline?.day);
   const isLate = isOverdue({ deadline, column }, now);
   const set = (changed: Deadline | null): void =>
     void send({ type: 'task/choose', id, details: { deadline: changed } });
-  const close = (): void => setSheet(undefined);
 
   return (
     <Section
@@ -46,12 +44,20 @@ export function DeadlineSection({
         ))}
       </Chips>
       <Rows>
-        <Row
+        <SheetRow
           icon="calendar-outline"
           titleKind="body"
           title={deadline ? formats.longDay(deadline.day, now.day) : t('tasks.deadline.pickDay')}
           titleColor={isLate ? 'bad' : deadline ? undefined : 'muted'}
-          onPress={() => setSheet('day')}
+          sheet={(onClose) => (
+            <DaySheet
+              title={t('tasks.deadline.label')}
+              value={deadline?.day}
+              today={now.day}
+              onChoose={(day) => set(dueOn(day, deadline))}
+              onClose={onClose}
+            />
+          )}
           after={
             deadline && (
               <IconButton
@@ -64,12 +70,19 @@ export function DeadlineSection({
           }
         />
         {deadline && (
-          <Row
+          <SheetRow
             icon="time-outline"
             titleKind="body"
             title={deadline.time ? formats.time(deadline.time) : t('tasks.deadline.pickTime')}
             titleColor={deadline.time ? undefined : 'muted'}
-            onPress={() => setSheet('time')}
+            sheet={(onClose) => (
+              <TimeSheet
+                title={t('tasks.deadline.time')}
+                value={deadline.time ?? clockTime(Math.min(23, hourOf(now.time) + 1), 0)}
+                onChoose={(time) => set({ ...deadline, time })}
+                onClose={onClose}
+              />
+            )}
             after={
               deadline.time && (
                 <IconButton
@@ -85,23 +98,6 @@ export function DeadlineSection({
         {deadline && column !== 'done' && <ReminderRow deadline={deadline} now={now} onChange={set} />}
       </Rows>
       {deadline?.reminder && column !== 'done' && <SilenceWarning kind="tasks" />}
-      {sheet === 'day' && (
-        <DaySheet
-          title={t('tasks.deadline.label')}
-          value={deadline?.day}
-          today={now.day}
-          onChoose={(day) => set(dueOn(day, deadline))}
-          onClose={close}
-        />
-      )}
-      {sheet === 'time' && deadline && (
-        <TimeSheet
-          title={t('tasks.deadline.time')}
-          value={deadline.time ?? clockTime(Math.min(23, hourOf(now.time) + 1), 0)}
-          onChoose={(time) => set({ ...deadline, time })}
-          onClose={close}
-        />
-      )}
     </Section>
   );
 }

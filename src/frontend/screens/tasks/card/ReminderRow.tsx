@@ -1,6 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { Row } from '../../../components/common';
-import { type Choice, ChoiceSheet } from '../../../components/sheets';
+import type { ReactNode } from 'react';
+import { type Choice, ChoiceSheet, SheetRow } from '../../../components/sheets';
 import { type WallClock, minutesBetween } from '../../../domain/calendar/wallClock';
 import { reminderTime } from '../../../domain/tasks/deadline';
 import { type Deadline, REMINDER_LEADS, type ReminderLead } from '../../../domain/tasks/task';
@@ -15,7 +14,6 @@ interface ReminderRowProps {
 
 export function ReminderRow({ deadline, now, onChange }: ReminderRowProps): ReactNode {
   const formats = useFormats();
-  const [isChoosing, setIsChoosing] = useState(false);
   const { reminder } = deadline;
 
   function ringsAt(lead: ReminderLead): string {
@@ -34,25 +32,22 @@ export function ReminderRow({ deadline, now, onChange }: ReminderRowProps): Reac
   ];
 
   return (
-    <>
-      <Row
-        chevron
-        icon="notifications-outline"
-        titleKind="body"
-        title={reminder ? t(`tasks.deadline.lead.${reminder}`) : t('tasks.deadline.addReminder')}
-        titleColor={reminder ? undefined : 'muted'}
-        detail={reminder && ringsAt(reminder)}
-        onPress={() => setIsChoosing(true)}
-      />
-      {isChoosing && (
+    <SheetRow
+      chevron
+      icon="notifications-outline"
+      titleKind="body"
+      title={reminder ? t(`tasks.deadline.lead.${reminder}`) : t('tasks.deadline.addReminder')}
+      titleColor={reminder ? undefined : 'muted'}
+      detail={reminder && ringsAt(reminder)}
+      sheet={(onClose) => (
         <ChoiceSheet
           title={t('tasks.deadline.reminder')}
           choices={choices()}
           value={reminder}
           onChoose={(lead) => onChange({ ...deadline, reminder: lead })}
-          onClose={() => setIsChoosing(false)}
+          onClose={onClose}
         />
       )}
-    </>
+    />
   );
 }

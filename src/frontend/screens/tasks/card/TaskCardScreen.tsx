@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { taskById } from '../../../application/selectors/tasks';
-import { BlankSlate, Segments, Text } from '../../../components/common';
+import { Segments, Text } from '../../../components/common';
 import { FormBody, HeaderPill, Screen } from '../../../components/layout';
+import { GoneScreen } from '../../../components/layout/GoneScreen';
 import { COLUMNS, type Task, hasTypedContent } from '../../../domain/tasks/task';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
@@ -97,14 +98,13 @@ export function TaskCardScreen({ route }: RouteProps<'TaskCard'>): ReactNode {
   const task = useSelect((state) => taskById(state, id));
   if (task) return <TaskCard key={id} task={task} isNew={isNew} />;
   return (
-    <Screen title={t('tasks.card.heading')}>
-      <BlankSlate
-        icon="trash-outline"
-        title={t('tasks.card.gone.title')}
-        body={t('tasks.card.gone.body')}
-        action={{ label: t('common.close'), onPress: navigation.goBack }}
-      />
-    </Screen>
+    <GoneScreen
+      heading={t('tasks.card.heading')}
+      icon="trash-outline"
+      title={t('tasks.card.gone.title')}
+      body={t('tasks.card.gone.body')}
+      action={{ label: t('common.close'), onPress: navigation.goBack }}
+    />
   );
 }
 
