@@ -77,7 +77,7 @@ export async function openServer(surroundings: Surroundings): Promise<Api> {
 
   guardRoutes(api, context);
   await describeRoutes(api);
-  serviceRoutes(api, context, { providers: [...providers.keys()], contact: settings.CONTACT_EMAIL ?? null });
+  serviceRoutes(api, context, { providers: [...providers.keys()] });
   authRoutes(api, context, background);
   platformRoutes(api, context, providers);
   accountRoutes(api, context);

@@ -19,7 +19,6 @@ export const serverSettings = databaseSettings
   .extend({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
-    CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
     TRUSTED_PROXIES: listOf(
       z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges'),
     ).optional(),
@@ -31,7 +30,6 @@ export const serverSettings = databaseSettings
     GOOGLE_CLIENT_ID: z.string().optional(),
     GOOGLE_CLIENT_SECRET: z.string().optional(),
     PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be like https://api.example.com' }).optional(),
-    EXTRA_RETURN_URLS: listOf(z.url('must list whole addresses')).default([]),
   })
   .refine(
     ({ GOOGLE_CLIENT_ID: id, GOOGLE_CLIENT_SECRET: secret, PUBLIC_URL: url }) =>

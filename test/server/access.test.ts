@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { communityPerTest, draft, refusal } from './support/community';
 
-const community = communityPerTest({ env: { CONTACT_EMAIL: 'help@example.com' } });
+const community = communityPerTest();
 const { guest, withToken, crowd, dump } = community;
 
 const FOR_ANYONE = [
@@ -66,7 +66,7 @@ test('the OpenAPI description has exactly these routes, and says which need a to
 
 test('the open routes ask for no token', async () => {
   for (const route of FOR_ANYONE) expect([200, 422], route).toContain((await guest(route)).status);
-  expect((await guest('GET /about')).body).toEqual({ providers: [], contact: 'help@example.com' });
+  expect((await guest('GET /about')).body).toEqual({ providers: [] });
 });
 
 test('signed out, every other route answers 401 and changes nothing', async () => {

@@ -128,11 +128,10 @@ describe("Google's page", () => {
     expect((await finish({ provider: 'google', identityToken, secret, nickname: 'droid' })).status).toBe(200);
   });
 
-  test('returns only to a listed address', async () => {
-    const { url } = await begin('google', PLATFORM_SETTINGS.EXTRA_RETURN_URLS);
-    expect((await comeBack(platforms.consent(url))).to).toBe(PLATFORM_SETTINGS.EXTRA_RETURN_URLS);
+  test('returns only to the app, whatever address the caller names', async () => {
     for (const returnUrl of ['https://elsewhere.example.com', 'hardwon://sign-in.example.com']) {
-      expect(await begin('google', returnUrl)).toMatchObject({ code: 'invalid', field: 'returnUrl' });
+      const { url } = await begin('google', returnUrl);
+      expect((await comeBack(platforms.consent(url))).to).toBe('hardwon://sign-in');
     }
   });
 

@@ -90,7 +90,6 @@ export const platformAttempts = pgTable('platform_attempts', {
   nonce: text().primaryKey(),
   provider: provider().notNull(),
   codeVerifier: text('code_verifier').notNull(),
-  returnUrl: text('return_url').notNull(),
   expiresAt: moment('expires_at'),
 });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { APP_RETURN_URL, PROVIDERS } from '../kinds';
+import { PROVIDERS } from '../kinds';
 import { emailInput, newPasswordInput, nicknameInput, resetCodeInput } from './inputs';
 import { memberSchema } from './members';
 
@@ -29,11 +29,7 @@ export const passwordResetSchema = z.object({
 });
 export type PasswordReset = z.input<typeof passwordResetSchema>;
 
-export const platformStartSchema = z.object({
-  provider: z.enum(PROVIDERS),
-  returnUrl: z.string().default(APP_RETURN_URL).describe("Must be on the server's allow-list."),
-});
-export type PlatformStart = z.input<typeof platformStartSchema>;
+export const platformStartSchema = z.object({ provider: z.enum(PROVIDERS) });
 
 export const platformAttemptSchema = z.object({
   secret: z.string().describe('Stays on the device until it is sent to POST /auth/platform.'),

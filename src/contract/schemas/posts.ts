@@ -10,7 +10,7 @@ export type DayStats = z.infer<typeof dayStatsSchema>;
 
 export const postDraftSchema = z.object({
   text: writtenText(MAX_POST_LENGTH),
-  date: dateInput.describe("The author's local date, within a day of today in UTC."),
+  date: dateInput.describe("Today on the author's phone. It may differ from the UTC date by one day."),
   level: tally.min(1),
   stats: dayStatsSchema.nullish(),
   items: z

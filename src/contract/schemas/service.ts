@@ -6,7 +6,6 @@ export const healthSchema = z.object({ status: z.literal('ok') });
 
 export const serverInfoSchema = z.object({
   providers: z.array(z.enum(PROVIDERS)).describe('The platform sign-ins that are configured.'),
-  contact: z.string().nullable().describe("The operator's e-mail address."),
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 

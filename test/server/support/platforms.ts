@@ -9,7 +9,6 @@ export const PLATFORM_SETTINGS = {
   GOOGLE_CLIENT_ID: 'hardwon-client',
   GOOGLE_CLIENT_SECRET: 'hardwon-client-secret',
   PUBLIC_URL: 'https://api.example.com/',
-  EXTRA_RETURN_URLS: 'exp://127.0.0.1:8081/--/sign-in',
 };
 
 const OWN_CLAIMS = {

@@ -52,7 +52,7 @@ function admit(member: MemberRow) {
 }
 
 export const signInCalls = {
-  about: ({ providers }: Visit) => ({ providers, contact: null }),
+  about: ({ providers }: Visit) => ({ providers }),
 
   join(visit: Visit, { email, password, nickname }: Registration) {
     demand({ email: emailFits(email), password: passwordFits(password), nickname: nicknameFits(nickname) });

@@ -1,12 +1,7 @@
 import { type SQL, and, eq, gt } from 'drizzle-orm';
 import { randomPKCECodeVerifier } from 'openid-client';
 import type { Provider } from '../../../contract/kinds';
-import type {
-  Admission,
-  PlatformAttempt,
-  PlatformProof,
-  PlatformStart,
-} from '../../../contract/schemas/auth';
+import type { Admission, PlatformAttempt, PlatformProof } from '../../../contract/schemas/auth';
 import { memberFields, named } from '../../account/memberFields';
 import type { Context } from '../../context';
 import { atomically } from '../../database/connection';
@@ -33,13 +28,13 @@ const isOpen = (provider: Provider, nonce: string, time: Date): SQL | undefined 
 export async function openAttempt(
   { db, now }: Context,
   { page }: IdentityProvider,
-  start: Required<PlatformStart>,
+  provider: Provider,
 ): Promise<PlatformAttempt> {
   const secret = randomSecret();
   const visit = { nonce: fingerprint(secret), codeVerifier: randomPKCECodeVerifier() };
   await db
     .insert(platformAttempts)
-    .values({ ...start, ...visit, expiresAt: minutesAfter(now(), ATTEMPT_MINUTES) });
+    .values({ provider, ...visit, expiresAt: minutesAfter(now(), ATTEMPT_MINUTES) });
   return { secret, nonce: visit.nonce, url: page ? await page.addressFor(visit) : null };
 }
 

@@ -36,16 +36,7 @@ export function platformRoutes(
       body: platformStartSchema,
       response: { 200: platformAttemptSchema },
     },
-    async handler({ body: start }) {
-      const provider = offered(start.provider);
-      if (![APP_RETURN_URL, ...context.settings.EXTRA_RETURN_URLS].includes(start.returnUrl)) {
-        throw new Failure('invalid', {
-          field: 'returnUrl',
-          message: 'The server does not know that return address.',
-        });
-      }
-      return openAttempt(context, provider, start);
-    },
+    handler: async ({ body: { provider } }) => openAttempt(context, offered(provider), provider),
   });
 
   api.get(GOOGLE_RETURN_PATH, {
@@ -68,7 +59,7 @@ export function platformRoutes(
 
       // A person is looking at this page, so even a failure leads back to the app.
       const error: ReturnError = cancelled ? 'cancelled' : 'failed';
-      const back = new URL(attempt?.returnUrl ?? APP_RETURN_URL);
+      const back = new URL(APP_RETURN_URL);
       back.searchParams.set('nonce', query.state);
       if (identityToken) back.searchParams.set('identityToken', identityToken);
       else back.searchParams.set('error', error);

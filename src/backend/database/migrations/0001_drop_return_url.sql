@@ -1,0 +1,1 @@
+ALTER TABLE "platform_attempts" DROP COLUMN "return_url";
