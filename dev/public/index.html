@@ -31,7 +31,7 @@
         text-rendering: geometricPrecision;
       }
       /* A phone keeps a covered screen's layout. Without it, lists measure their rows as 0 high. */
-      :is([aria-hidden='true'], [hidden])[style*='display: none'] {
+      :is([aria-hidden='true'], [style*='z-index: -1'])[style*='display: none'] {
         display: flex !important;
         content-visibility: hidden;
       }

@@ -2,6 +2,7 @@ import {
   button,
   expect,
   expectLevelBar,
+  goBack,
   openApp,
   radio,
   restartApp,
@@ -133,4 +134,17 @@ test('filters narrow the board, a new task appears under them, and buttons move 
   await button(page, 'Search tasks').click();
   await page.keyboard.type('PLANTS');
   await expect.poll(() => topTitles(page, 'To do', 2)).toEqual(['Water the plants']);
+});
+
+test('a board under another tab or a card keeps only the rows that were in view', async ({ page }) => {
+  await openApp(page, { start: 'sample' });
+  const mountedCards = page.locator('[aria-label="Move card"]');
+  await tab(page, 'Tasks').click();
+  await button(page, 'Book the dentist').click();
+  await radio(page, 'Low').click();
+  expect(await mountedCards.count()).toBeLessThan(50);
+  await goBack(page);
+  await tab(page, 'Home').click();
+  await checkbox(page, 'Evening walk').click();
+  expect(await mountedCards.count()).toBeLessThan(50);
 });
