@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { buildStartState } from '../../../dev/states';
 import { inspectBackup } from '../../../src/frontend/application/backup';
 import { ENTITIES } from '../../../src/frontend/application/backup/entities';
-import { summarize } from '../../../src/frontend/application/backup/summary';
+import { summariseRestore } from '../../../src/frontend/application/backup/summary';
 import { NO_RECORDS } from '../../../src/frontend/application/state';
 import { BACKUP_LIMITS_MB } from '../../../src/frontend/domain/backup/format';
 import { backupAges } from '../../../src/frontend/domain/backup/records';
@@ -130,7 +130,7 @@ test('the summary sets the file beside the phone, and counts photos that are lac
   phone.photos.delete(lost);
   addPhoto(phone);
   phone.tick(phone.addHabit('Read'));
-  expect(summarize(backup, phone.state, [...phone.photos.keys()])).toMatchObject({
+  expect(summariseRestore(backup, phone.state, [...phone.photos.keys()])).toMatchObject({
     inFile: { xp: 0, habits: 0, measurements: 2, photos: 0 },
     onPhone: { xp: 10, habits: 1, measurements: 3, photos: 2 },
     photosMissing: 1,

@@ -1,6 +1,6 @@
 import { monthOf } from '../../../src/frontend/domain/calendar/month';
 import { allRows } from '../../../src/frontend/domain/common/byMonth';
-import { withId } from '../../../src/frontend/domain/finance/lookup';
+import { findById } from '../../../src/frontend/domain/common/lists';
 import { safeToSpend } from '../../../src/frontend/domain/finance/safeToSpend';
 import { balanceOf, savedIn } from '../../../src/frontend/domain/finance/totals';
 import { createMoneyFormat } from '../../../src/frontend/domain/money/moneyFormat';
@@ -52,9 +52,9 @@ export async function openWallet(balance = '1000', options = {}) {
     spend: (amount, details = {}) => act('transaction/save', { amount, ...details }),
     earn: (amount, details = {}) => act('transaction/save', { kind: 'income', amount, ...details }),
     safe: () => safeToSpend(phone.state).amount,
-    balance: (id = accountId) => balanceOf(phone.state, withId(phone.state.accounts, id)),
-    goal: (id) => withId(phone.state.financeGoals, id),
-    saved: (id) => savedIn(phone.state, withId(phone.state.financeGoals, id)),
+    balance: (id = accountId) => balanceOf(phone.state, findById(phone.state.accounts, id)),
+    goal: (id) => findById(phone.state.financeGoals, id),
+    saved: (id) => savedIn(phone.state, findById(phone.state.financeGoals, id)),
     rows: () => allRows(phone.state.transactions),
   });
 }

@@ -1,4 +1,4 @@
-import { allRows } from '../../domain/common/byMonth';
+import { countRows } from '../../domain/common/byMonth';
 import { totalXp } from '../../domain/xp/ledger';
 import type { OwnRecords } from './entities';
 import type { CheckedBackup } from './inspectBackup';
@@ -30,16 +30,16 @@ export interface RestoreSummary {
 const countsOf = (records: OwnRecords, photos: number): Counts => ({
   xp: totalXp(records.xpEvents),
   habits: records.habits.length,
-  tasks: allRows(records.tasks).length,
-  focusSessions: allRows(records.focusSessions).length,
-  measurements: allRows(records.measurements).length,
-  workouts: allRows(records.workoutSessions).length,
-  transactions: allRows(records.transactions).length,
+  tasks: countRows(records.tasks),
+  focusSessions: countRows(records.focusSessions),
+  measurements: countRows(records.measurements),
+  workouts: countRows(records.workoutSessions),
+  transactions: countRows(records.transactions),
   photos,
 });
 
 /** What a restore would bring, beside what it would replace. */
-export function summarize(
+export function summariseRestore(
   { records, photos }: CheckedBackup,
   current: OwnRecords | undefined,
   storedPhotos: readonly string[],

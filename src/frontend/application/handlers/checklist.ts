@@ -1,4 +1,4 @@
-import { insertAt, moveWithin } from '../../domain/common/lists';
+import { insertAt, moveWithin, removeById } from '../../domain/common/lists';
 import type { Refusal } from '../../domain/common/refusal';
 import { acceptAddLine, checkLine } from '../../domain/tasks/checklist';
 import { type ChecklistItem, TASK_LIMITS, type Task, withUnaccepted } from '../../domain/tasks/task';
@@ -42,7 +42,7 @@ const moveItem = (state: State, { id, from, to }: { id: string; from: number; to
 
 const removeItem = (state: State, { id, itemId }: ItemRef): TaskChange =>
   changeTask(state, id, (task) =>
-    withUnaccepted({ ...task, checklist: task.checklist.filter((item) => item.id !== itemId) }, itemId, ''),
+    withUnaccepted({ ...task, checklist: removeById(task.checklist, itemId) }, itemId, ''),
   );
 
 const restoreItem = (
@@ -51,7 +51,7 @@ const restoreItem = (
 ): TaskChange | Refusal<'checklistFull' | 'tooLong'> =>
   checkLine(taskById(state, id)?.checklist.length ?? 0, item.text) ??
   changeTask(state, id, (task) => {
-    const others = task.checklist.filter((each) => each.id !== item.id);
+    const others = removeById(task.checklist, item.id);
     return { ...task, checklist: insertAt(others, index, item) };
   });
 

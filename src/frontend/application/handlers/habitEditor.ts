@@ -1,4 +1,5 @@
 import { WEEKDAYS, type Weekday, addDays } from '../../domain/calendar/day';
+import { removeById } from '../../domain/common/lists';
 import { type Refusal, refuse } from '../../domain/common/refusal';
 import { HABIT_LIMITS, type Habit, isPaused, pausedFrom, withWeekdays } from '../../domain/habits/habit';
 import { isTicked, withoutHabit } from '../../domain/habits/logs';
@@ -54,7 +55,7 @@ function resumeHabit(state: State, { id }: { id: string }, { today }: Stamp): St
 /** The habit's XP stays in the ledger. */
 const deleteHabit = (state: State, { id }: { id: string }): State => ({
   ...state,
-  habits: state.habits.filter((habit) => habit.id !== id),
+  habits: removeById(state.habits, id),
   habitLogs: withoutHabit(state.habitLogs, id),
 });
 

@@ -1,9 +1,10 @@
 import { NO_BODY_RECORDS } from '../../domain/body/records';
 import { addDays, weekOf } from '../../domain/calendar/day';
+import { sundayOf } from '../../domain/calendar/spans';
 import { insertAt } from '../../domain/common/lists';
 import { NO_FINANCE_RECORDS } from '../../domain/finance/records';
 import { ACHIEVEMENTS, type Achievement } from '../../domain/progress/catalogue';
-import { challengeOn, countInWeek, isWon, pastChallenges, sundayOf } from '../../domain/progress/challenge';
+import { challengeOn, countInWeek, isWon, pastChallenges } from '../../domain/progress/challenge';
 import { planChallenge } from '../../domain/progress/challengePlan';
 import { PROGRESS_FACT_KEYS } from '../../domain/progress/facts';
 import type { Challenge } from '../../domain/progress/records';

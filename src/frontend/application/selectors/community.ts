@@ -2,6 +2,7 @@ import type { Member } from '../../../contract/schemas/members';
 import type { DayStats, Post } from '../../../contract/schemas/posts';
 import { monthOf } from '../../domain/calendar/month';
 import { findRow, rowsIn } from '../../domain/common/byMonth';
+import { findById } from '../../domain/common/lists';
 import type { PostChoices, UnsentPost } from '../../domain/community/records';
 import type { XpSource } from '../../domain/xp/ledger';
 import type { State } from '../state';
@@ -29,9 +30,7 @@ export const todaysStats = (state: State): DayStats => ({
 
 /** What a post may list: today's finished habits and tasks, and whatever it lists already. */
 export function shareableTitles(state: State): string[] {
-  const habits = finishedToday(state, 'habit').flatMap(
-    (id) => state.habits.find((habit) => habit.id === id)?.name ?? [],
-  );
+  const habits = finishedToday(state, 'habit').flatMap((id) => findById(state.habits, id)?.name ?? []);
   const tasks = finishedToday(state, 'task').flatMap((id) => findRow(state.tasks, id)?.title ?? []);
   const titles = [...habits, ...tasks, ...(todaysPost(state)?.items ?? [])];
   return [...new Set(titles.map((title) => title.trim()))];

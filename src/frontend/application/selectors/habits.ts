@@ -1,10 +1,11 @@
+import { findById } from '../../domain/common/lists';
 import { type Habit, isPaused, isScheduledOn } from '../../domain/habits/habit';
 import type { HabitHistory } from '../../domain/habits/history';
 import { isTicked } from '../../domain/habits/logs';
 import type { State } from '../state';
 
 export const habitById = ({ habits }: State, id: string | undefined): Habit | undefined =>
-  habits.find((habit) => habit.id === id);
+  findById(habits, id);
 
 export const historyOf = ({ habitLogs, today }: State, habit: Habit): HabitHistory => ({
   habit,

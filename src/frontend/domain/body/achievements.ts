@@ -1,4 +1,4 @@
-import { sumOverMonths } from '../common/byMonth';
+import { countRows, sumOverMonths } from '../common/byMonth';
 import { sumOf } from '../common/lists';
 import { memoByIdentity } from '../common/memo';
 import type { AchievementRule } from '../progress/achievement';
@@ -12,8 +12,7 @@ const setsIn = memoByIdentity((month: readonly WorkoutSession[]) => sumOf(month,
 
 const daysMeasured = ({ measurements }: BodyRecords): number => sumOverMonths(measurements, daysMeasuredIn);
 const setsLogged = ({ workoutSessions }: BodyRecords): number => sumOverMonths(workoutSessions, setsIn);
-const workoutsFinished = ({ workoutSessions }: BodyRecords): number =>
-  sumOverMonths(workoutSessions, ({ length }) => length);
+const workoutsFinished = ({ workoutSessions }: BodyRecords): number => countRows(workoutSessions);
 
 export const BODY_ACHIEVEMENTS = [
   { code: 'firstWorkout', icon: 'barbell', target: 1, measure: workoutsFinished },

@@ -1,5 +1,6 @@
-import { type Day, addDays } from '../calendar/day';
+import type { Day } from '../calendar/day';
 import { monthOf } from '../calendar/month';
+import { sundayOf } from '../calendar/spans';
 import { type MonthlyRows, allRows, rowsIn, shardsOf } from '../common/byMonth';
 import { sumOf } from '../common/lists';
 import { memoByIdentity } from '../common/memo';
@@ -20,7 +21,7 @@ export const secondsTrained = ({ startedAt, endedAt }: WorkoutSession): number =
 export const newestWorkouts = memoByIdentity((history: WorkoutHistory) => allRows(history).reverse());
 
 export function workoutsInWeek(history: WorkoutHistory, monday: Day): WorkoutSession[] {
-  const sunday = addDays(monday, 6);
+  const sunday = sundayOf(monday);
   return [...new Set([monthOf(monday), monthOf(sunday)])]
     .flatMap((month) => rowsIn(history, month))
     .filter(({ date }) => date >= monday && date <= sunday);

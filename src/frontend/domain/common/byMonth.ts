@@ -33,6 +33,8 @@ export const allRows = <Row>(table: MonthlyRows<Row>): Row[] => shardsOf(table).
 export const sumOverMonths = <Shard>(table: ByMonth<Shard>, figure: (shard: Shard) => number): number =>
   Object.values<Shard>(table.byMonth).reduce((sum, shard) => sum + figure(shard), 0);
 
+export const countRows = (table: MonthlyRows<unknown>): number => sumOverMonths(table, (rows) => rows.length);
+
 /** `undefined` removes the month. */
 export function withShard<Shard>(table: ByMonth<Shard>, month: Month, shard?: Shard): ByMonth<Shard> {
   if (shard !== undefined) return { byMonth: { ...table.byMonth, [month]: shard } };

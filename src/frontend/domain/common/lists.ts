@@ -1,3 +1,11 @@
+export const findById = <Row extends { id: string }>(
+  rows: readonly Row[],
+  id: string | null | undefined,
+): Row | undefined => rows.find((row) => row.id === id);
+
+export const removeById = <Row extends { id: string }>(rows: readonly Row[], id: string): Row[] =>
+  rows.filter((row) => row.id !== id);
+
 /** Replaces the row with the same id, or adds it at the end. */
 export const putById = <Row extends { id: string }>(rows: readonly Row[], row: Row): Row[] =>
   rows.some(({ id }) => id === row.id)

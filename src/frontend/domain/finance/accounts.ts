@@ -1,4 +1,5 @@
-import { stillOpen, withId } from './lookup';
+import { findById } from '../common/lists';
+import { stillOpen } from './lookup';
 import type { Account, Books } from './records';
 import { balanceOf, hasHistory } from './totals';
 
@@ -9,7 +10,7 @@ export const isInUse = (books: Books, account: Account): boolean =>
 /** The account that a form starts with, or an empty id when none is open. */
 export function usualAccountId({ accounts, lastAccountId }: Books, preferredId?: string): string {
   const open = stillOpen(accounts);
-  return (withId(open, preferredId) ?? withId(open, lastAccountId) ?? open[0])?.id ?? '';
+  return (findById(open, preferredId) ?? findById(open, lastAccountId) ?? open[0])?.id ?? '';
 }
 
 /** Closing takes no money out of the books, so an account with history has to be emptied first. */

@@ -1,4 +1,4 @@
-import { sumOverMonths } from '../common/byMonth';
+import { countRows, sumOverMonths } from '../common/byMonth';
 import { memoByIdentity } from '../common/memo';
 import type { AchievementRule } from '../progress/achievement';
 import type { FinanceRecords, Transaction } from './records';
@@ -20,7 +20,7 @@ export const FINANCE_ACHIEVEMENTS = [
     code: 'transactions50',
     icon: 'receipt',
     target: 50,
-    measure: ({ transactions }) => sumOverMonths(transactions, (rows) => rows.length),
+    measure: ({ transactions }) => countRows(transactions),
   },
   {
     code: 'monthsPlanned3',

@@ -1,8 +1,8 @@
 import { type Month, lastDayOf, monthOf } from '../calendar/month';
 import { monthsOf } from '../common/byMonth';
-import { sumOf } from '../common/lists';
+import { findById, sumOf } from '../common/lists';
 import type { Money } from '../money/money';
-import { stillOpen, withId } from './lookup';
+import { stillOpen } from './lookup';
 import type { Allocation, Books, Envelope, IncomePlan, MonthBudget } from './records';
 import { summaryOf } from './reports';
 import { daysInRhythm } from './rhythm';
@@ -55,7 +55,7 @@ export function offerFor(books: Books, month: Month): { from: Month; allocations
   if (!from || planned || month < monthOf(books.today)) return undefined;
   const open = stillOpen(books.envelopes);
   const allocations = budgetOf(books, from).allocations.filter(
-    ({ envelopeId }) => withId(open, envelopeId) && allocationTo(made, envelopeId) === undefined,
+    ({ envelopeId }) => findById(open, envelopeId) && allocationTo(made, envelopeId) === undefined,
   );
   return totalAllocated(allocations) > 0 ? { from, allocations } : undefined;
 }

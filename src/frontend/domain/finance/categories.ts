@@ -1,5 +1,6 @@
+import { findById } from '../common/lists';
 import { recentTransactions } from './history';
-import { nameKey, stillOpen, withId, withName } from './lookup';
+import { nameKey, stillOpen, withName } from './lookup';
 import type { Books, Transaction } from './records';
 
 /** What a transaction can be filed under: an envelope, or a plain category. */
@@ -12,7 +13,7 @@ export interface Filing {
 export const categoryOf = (
   { envelopes }: Pick<Books, 'envelopes'>,
   { envelopeId, category }: Transaction,
-): string => withId(envelopes, envelopeId)?.name ?? category;
+): string => findById(envelopes, envelopeId)?.name ?? category;
 
 /** An expense filed under an envelope's name goes into that envelope. */
 export function filingNamed(books: Books, type: Transaction['type'], category: string): Filing {

@@ -1,8 +1,3 @@
-export const withId = <Row extends { id: string }>(
-  rows: readonly Row[],
-  id: string | null | undefined,
-): Row | undefined => rows.find((row) => row.id === id);
-
 /** Leaves out what is closed, unless it is among the ids that a record being edited already names. */
 export const stillOpen = <Row extends { id: string; closed: boolean }>(
   rows: readonly Row[],

@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/day';
+import { findById } from '../common/lists';
 import { type Refusal, refuse } from '../common/refusal';
-import { withId } from './lookup';
 import type { Books, FinanceGoal, Transaction } from './records';
 
 /** Each is an account or a goal. `toId` is empty for an income or an expense. */
@@ -18,7 +18,7 @@ export function endNames(
   transaction: Transaction,
 ): Record<'from' | 'to', string> {
   const { fromId, toId } = endsOf(transaction);
-  const nameOf = (id: string): string => (withId(accounts, id) ?? withId(financeGoals, id))?.name ?? '';
+  const nameOf = (id: string): string => (findById(accounts, id) ?? findById(financeGoals, id))?.name ?? '';
   return { from: nameOf(fromId), to: nameOf(toId) };
 }
 
@@ -27,10 +27,10 @@ export function storedEnds(
   { fromId, toId }: TransferEnds,
 ): StoredEnds | Refusal<'pickDestination' | 'sameEnds' | 'goalToGoal'> {
   const places = [...accounts, ...financeGoals];
-  if (!withId(places, fromId) || !withId(places, toId)) return refuse('pickDestination', 'toId');
+  if (!findById(places, fromId) || !findById(places, toId)) return refuse('pickDestination', 'toId');
   if (fromId === toId) return refuse('sameEnds', 'toId');
-  const isToAccount = withId(accounts, toId) !== undefined;
-  if (withId(financeGoals, fromId))
+  const isToAccount = findById(accounts, toId) !== undefined;
+  if (findById(financeGoals, fromId))
     return isToAccount ? { accountId: toId, fromGoalId: fromId } : refuse('goalToGoal', 'toId');
   return isToAccount ? { accountId: fromId, toAccountId: toId } : { accountId: fromId, toGoalId: toId };
 }
@@ -49,4 +49,4 @@ export const goalTransfer = (
 });
 
 export const goalOf = ({ financeGoals }: Books, transfer?: StoredEnds): FinanceGoal | undefined =>
-  withId(financeGoals, transfer?.toGoalId ?? transfer?.fromGoalId);
+  findById(financeGoals, transfer?.toGoalId ?? transfer?.fromGoalId);

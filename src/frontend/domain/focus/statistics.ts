@@ -1,5 +1,6 @@
-import { type Day, daysFrom } from '../calendar/day';
+import type { Day } from '../calendar/day';
 import { monthOf } from '../calendar/month';
+import { daysOfWeek } from '../calendar/spans';
 import { type MonthlyRows, monthsOf, rowsIn, shardsOf } from '../common/byMonth';
 import { memoByIdentity } from '../common/memo';
 import type { FocusSession } from './timer';
@@ -35,7 +36,7 @@ export const focusOnDay = (all: Sessions, day: Day): FocusTotal =>
   totalsByDay(rowsIn(all, monthOf(day))).get(day) ?? NO_FOCUS;
 
 export const focusInWeek = (all: Sessions, monday: Day): FocusTotal =>
-  daysFrom(monday, 7).reduce((total, day) => plus(total, focusOnDay(all, day)), NO_FOCUS);
+  daysOfWeek(monday).reduce((total, day) => plus(total, focusOnDay(all, day)), NO_FOCUS);
 
 export const focusEver = (all: Sessions): FocusTotal => shardsOf(all).map(totalOf).reduce(plus, NO_FOCUS);
 

@@ -2,8 +2,6 @@ import type { Day } from '../calendar/day';
 import type { ClockTime } from '../calendar/wallClock';
 import type { NumberRange } from '../text/typedNumber';
 
-export type Phase = 'work' | 'shortBreak' | 'longBreak';
-
 export interface FocusSettings {
   workMin: number;
   shortMin: number;

@@ -1,5 +1,5 @@
-import { type Day, daysFrom } from '../calendar/day';
-import { mondaysUpTo } from '../calendar/spans';
+import type { Day } from '../calendar/day';
+import { daysOfWeek, mondaysUpTo } from '../calendar/spans';
 import { sumOverMonths } from '../common/byMonth';
 import { type Habit, isScheduledOn, startOf } from './habit';
 import { type HabitLogs, isTicked } from './logs';
@@ -39,7 +39,7 @@ export interface WeekTally {
 }
 
 function tallyOf(history: HabitHistory, monday: Day): WeekTally {
-  const statuses = daysFrom(monday, 7)
+  const statuses = daysOfWeek(monday)
     .filter((day) => day <= history.today && isScheduledOn(history.habit, day))
     .map((day) => statusOn(history, day))
     .filter((status) => status !== 'open');

@@ -1,37 +1,32 @@
-import { type Day, WEEKDAYS, addDays, daysFrom, weekOf, weekdayOf } from '../calendar/day';
+import { type Day, WEEKDAYS, weekOf, weekdayOf } from '../calendar/day';
+import { daysOfWeek } from '../calendar/spans';
 import { sumOf } from '../common/lists';
-import { memoByIdentity, memoLatest } from '../common/memo';
+import { memoByIdentity } from '../common/memo';
 import { focusOnDay } from '../focus/statistics';
 import { tallyOn } from '../xp/ledger';
 import type { ProgressFacts } from './facts';
 import type { Challenge, ChallengeType } from './records';
 
-type Effort = Pick<ProgressFacts, 'xpEvents' | 'focusSessions'>;
+type Activity = Pick<ProgressFacts, 'xpEvents' | 'focusSessions'>;
 
 // Ticks and tasks are counted from the ledger, so deleting a habit or a task takes nothing away.
-const COUNTERS: Record<ChallengeType, (effort: Effort, days: readonly Day[]) => number> = {
+const COUNTERS: Record<ChallengeType, (activity: Activity, days: readonly Day[]) => number> = {
   habitDays: ({ xpEvents }, days) => days.filter((day) => tallyOn(xpEvents, day).ticks > 0).length,
   tasksDone: ({ xpEvents }, days) => sumOf(days, (day) => tallyOn(xpEvents, day).tasks),
   focusMinutes: ({ focusSessions }, days) =>
     Math.floor(sumOf(days, (day) => focusOnDay(focusSessions, day).seconds) / 60),
 };
 
-export const daysOfWeek = memoLatest((weekStart: Day): readonly Day[] =>
-  daysFrom(weekStart, WEEKDAYS.length),
-);
-
-export const sundayOf = (weekStart: Day): Day => addDays(weekStart, WEEKDAYS.length - 1);
-
 /** Today is one of them. */
 export const daysLeftInWeek = (today: Day): number => WEEKDAYS.length + 1 - weekdayOf(today);
 
-export const countOnDay = (effort: Effort, type: ChallengeType, day: Day): number =>
-  COUNTERS[type](effort, [day]);
+export const countOnDay = (activity: Activity, type: ChallengeType, day: Day): number =>
+  COUNTERS[type](activity, [day]);
 
 export const countInWeek = (
-  effort: Effort,
+  activity: Activity,
   { type, weekStart }: Pick<Challenge, 'type' | 'weekStart'>,
-): number => COUNTERS[type](effort, daysOfWeek(weekStart));
+): number => COUNTERS[type](activity, daysOfWeek(weekStart));
 
 export const isWon = ({ result, target }: Challenge): boolean => result !== null && result >= target;
 

@@ -225,7 +225,6 @@ export const body = {
     trained: '{{day}}: trained',
     untrained: '{{day}}: no workout',
     chart: 'Workouts by week',
-    of: 'Week of {{day}}',
   },
   summary: {
     title: 'Workout',

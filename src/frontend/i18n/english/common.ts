@@ -17,6 +17,7 @@ export const common = {
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  weekOf: 'Week of {{date}}',
   partOf: '{{part}} of {{whole}}',
   xp: '{{xp}} XP',
   previousMonth: 'Previous month',
@@ -40,7 +41,6 @@ export const common = {
     'Notifications are off for Hardwon, so reminders will not ring. You can allow them in your phone’s settings.',
   remindersOff: 'These reminders are switched off in Profile and settings.',
   showMore: 'Show more',
-  unreadable: { title: 'Your data could not be opened', body: 'Nothing has been changed or overwritten.' },
   crash: {
     title: 'This screen hit a problem',
     body: 'Your data is safe, and the rest of the app still works.',

@@ -41,7 +41,6 @@ export const habits = {
     strength: 'Strength',
     calendarHint: 'Tap any of the last {{days}} days to change it.',
     byWeek: 'Completion by week',
-    weekOf: 'Week of {{date}}',
     nothingDue: 'nothing due',
     noWeeks: 'No scheduled day to count yet',
     tickToday: 'Tick today · +{{xp}} XP',

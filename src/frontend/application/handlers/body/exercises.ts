@@ -1,6 +1,6 @@
 import { readTips, refTo } from '../../../domain/body/exercises';
 import { BODY_LIMITS, type Exercise } from '../../../domain/body/records';
-import { putById } from '../../../domain/common/lists';
+import { findById, putById, removeById } from '../../../domain/common/lists';
 import { type Refusal, isRefusal, refuse } from '../../../domain/common/refusal';
 import { checkRequired } from '../../../domain/text/typedText';
 import type { Stamp, State } from '../../state';
@@ -17,7 +17,7 @@ function saveExercise(
   { id, name, muscleGroup, equipment, timed, ...tips }: ExerciseForm,
   stamp: Stamp,
 ): State | Refusal<'required' | 'tooLong' | 'tooManyTips' | 'tipTooLong' | 'gone'> {
-  if (id !== undefined && !state.customExercises.some((each) => each.id === id)) return refuse('gone');
+  if (id !== undefined && !findById(state.customExercises, id)) return refuse('gone');
   const refusal = checkRequired(name, BODY_LIMITS.name, 'name');
   if (refusal) return refusal;
   const steps = readTips(tips.steps, 'steps');
@@ -38,7 +38,7 @@ function saveExercise(
 
 const deleteExercise = (state: State, { id }: { id: string }): State => ({
   ...state,
-  customExercises: state.customExercises.filter((exercise) => exercise.id !== id),
+  customExercises: removeById(state.customExercises, id),
 });
 
 export const exerciseHandlers = {

@@ -5,7 +5,7 @@ import {
   type TemplateItem,
   type WorkoutTemplate,
 } from '../../../domain/body/records';
-import { putById } from '../../../domain/common/lists';
+import { findById, putById, removeById } from '../../../domain/common/lists';
 import { type Refusal, refuse } from '../../../domain/common/refusal';
 import { checkRange } from '../../../domain/text/typedNumber';
 import { checkRequired } from '../../../domain/text/typedText';
@@ -23,7 +23,7 @@ function saveTemplate(
   { id, name, items }: Omit<WorkoutTemplate, 'id'> & { id?: string },
   stamp: Stamp,
 ): State | Refusal<'noExercises' | 'tooManyExercises' | 'required' | 'tooLong' | 'outOfRange' | 'gone'> {
-  if (id !== undefined && !state.workoutTemplates.some((each) => each.id === id)) return refuse('gone');
+  if (id !== undefined && !findById(state.workoutTemplates, id)) return refuse('gone');
   const template = { id: id ?? stamp.id, name: name.trim(), items };
   const refusal =
     checkRequired(name, BODY_LIMITS.name, 'name') ?? checkRoomFor(items.length) ?? checkPlans(items);
@@ -34,7 +34,7 @@ function saveTemplate(
 
 const deleteTemplate = (state: State, { id }: { id: string }): State => ({
   ...state,
-  workoutTemplates: state.workoutTemplates.filter((template) => template.id !== id),
+  workoutTemplates: removeById(state.workoutTemplates, id),
 });
 
 export const templateHandlers = {

@@ -3,6 +3,7 @@ import { setsDone } from '../../../domain/body/history';
 import { finishedAt, readyToLog } from '../../../domain/body/liveWorkout';
 import type { Exercise, LiveWorkout } from '../../../domain/body/records';
 import { appendRow, findRow, removeRows } from '../../../domain/common/byMonth';
+import { findById } from '../../../domain/common/lists';
 import { type Refusal, refuse } from '../../../domain/common/refusal';
 import type { Stamp, State } from '../../state';
 
@@ -17,7 +18,7 @@ function startWorkout(
 ): State | Refusal<'gone' | 'workoutUnderWay'> {
   if (state.liveWorkout?.templateId === templateId && state.liveWorkout.date === today) return state;
   if (state.liveWorkout) return refuse('workoutUnderWay', undefined, { name: state.liveWorkout.name });
-  const template = state.workoutTemplates.find((each) => each.id === templateId);
+  const template = findById(state.workoutTemplates, templateId);
   if (!template) return refuse('gone');
   const exercises = template.items.map((item) => readyToLog(state.workoutSessions, item));
   const began = { id, templateId, name: template.name, startedAt: now, date: today, time };

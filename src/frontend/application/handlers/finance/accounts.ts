@@ -1,7 +1,7 @@
-import { putById } from '../../../domain/common/lists';
+import { findById, putById } from '../../../domain/common/lists';
 import { isRefusal, refuse } from '../../../domain/common/refusal';
 import { removalOf } from '../../../domain/finance/accounts';
-import { tidyName, withId } from '../../../domain/finance/lookup';
+import { tidyName } from '../../../domain/finance/lookup';
 import type { Account } from '../../../domain/finance/records';
 import { netFlow, postedIn } from '../../../domain/finance/totals';
 import type { Stamp, State } from '../../state';
@@ -15,7 +15,7 @@ interface AccountForm extends Pick<Account, 'name' | 'kind'>, TypedAmounts<'bala
 
 function saveAccount(state: State, form: AccountForm, stamp: Stamp): FinanceChange {
   const { id = stamp.id, kind } = form;
-  const old = withId(state.accounts, id);
+  const old = findById(state.accounts, id);
   if (form.id && !old) return refuse('gone');
   const flow = netFlow(postedIn(state), id);
   const balance =
@@ -37,7 +37,7 @@ function saveAccount(state: State, form: AccountForm, stamp: Stamp): FinanceChan
 
 /** Contributions that came from it stop. */
 function removeAccount(state: State, { id }: { id: string }): FinanceChange<'accountNotEmpty'> {
-  const account = withId(state.accounts, id);
+  const account = findById(state.accounts, id);
   if (!account) return refuse('gone');
   const removal = removalOf(state, account);
   if (removal === 'emptyFirst') return refuse('accountNotEmpty', 'balance');
@@ -54,7 +54,7 @@ function removeAccount(state: State, { id }: { id: string }): FinanceChange<'acc
 }
 
 function reopenAccount(state: State, { id }: { id: string }): FinanceChange {
-  const account = withId(state.accounts, id);
+  const account = findById(state.accounts, id);
   return account
     ? { ...state, accounts: putById(state.accounts, { ...account, closed: false }) }
     : refuse('gone');

@@ -1,8 +1,8 @@
 import type { Month } from '../../../domain/calendar/month';
-import { putById } from '../../../domain/common/lists';
+import { findById, putById, removeById } from '../../../domain/common/lists';
 import { isRefusal, refuse } from '../../../domain/common/refusal';
 import { firstDueMonth, readDueDay } from '../../../domain/finance/bills';
-import { stillOpen, tidyName, withId } from '../../../domain/finance/lookup';
+import { stillOpen, tidyName } from '../../../domain/finance/lookup';
 import type { PlannedBill } from '../../../domain/finance/records';
 import { hasPayment } from '../../../domain/finance/totals';
 import type { Stamp, State } from '../../state';
@@ -32,7 +32,7 @@ const withBill = (state: State, bill: PlannedBill): State => ({
 });
 
 function saveBill(state: State, form: BillForm, stamp: Stamp): FinanceChange<'outOfRange'> {
-  const old = withId(state.plannedBills, form.id);
+  const old = findById(state.plannedBills, form.id);
   if (form.id && !old) return refuse('gone');
   const amount = checkName(form.name) ?? readAmount(state, form, 'amount');
   if (isRefusal(amount)) return amount;
@@ -43,7 +43,7 @@ function saveBill(state: State, form: BillForm, stamp: Stamp): FinanceChange<'ou
     name: tidyName(form.name),
     amount,
     dueDay,
-    envelopeId: withId(stillOpen(state.envelopes), form.envelopeId)?.id ?? null,
+    envelopeId: findById(stillOpen(state.envelopes), form.envelopeId)?.id ?? null,
     firstMonth: firstDueMonth(stamp.today, dueDay, old),
     settledMonths: old?.settledMonths ?? [],
   });
@@ -52,17 +52,17 @@ function saveBill(state: State, form: BillForm, stamp: Stamp): FinanceChange<'ou
 /** Its payments stay, as plain expenses. */
 const deleteBill = (state: State, { id }: { id: string }): State => ({
   ...state,
-  plannedBills: state.plannedBills.filter((bill) => bill.id !== id),
+  plannedBills: removeById(state.plannedBills, id),
 });
 
 function payBill(state: State, form: BillMonth & Payment, stamp: Stamp): FinanceChange<'billAlreadyPaid'> {
   const { id, month } = form;
-  const bill = withId(state.plannedBills, id);
+  const bill = findById(state.plannedBills, id);
   if (!bill) return refuse('gone');
   if (hasPayment(state.transactions, id, month)) return refuse('billAlreadyPaid', 'amount');
   const payment = readPayment(state, form);
   if (isRefusal(payment)) return payment;
-  const envelope = withId(state.envelopes, bill.envelopeId);
+  const envelope = findById(state.envelopes, bill.envelopeId);
   const filed = envelope
     ? { envelopeId: envelope.id, category: envelope.name, note: bill.name }
     : { category: bill.name, note: '' };
@@ -77,7 +77,7 @@ function payBill(state: State, form: BillMonth & Payment, stamp: Stamp): Finance
 }
 
 function settleBill(state: State, { id, month, settled }: BillMonth & { settled: boolean }): FinanceChange {
-  const bill = withId(state.plannedBills, id);
+  const bill = findById(state.plannedBills, id);
   if (!bill) return refuse('gone');
   const others = bill.settledMonths.filter((each) => each !== month);
   return withBill(state, { ...bill, settledMonths: settled ? [...others, month].sort() : others });

@@ -1,7 +1,6 @@
 import { appendRow, findRow } from '../../../domain/common/byMonth';
-import { putById } from '../../../domain/common/lists';
+import { findById, putById } from '../../../domain/common/lists';
 import { runAmount } from '../../../domain/finance/goals';
-import { withId } from '../../../domain/finance/lookup';
 import type { AutoContribution, FinanceGoal } from '../../../domain/finance/records';
 import { dayAfter } from '../../../domain/finance/rhythm';
 import { balanceOf } from '../../../domain/finance/totals';
@@ -39,7 +38,7 @@ function runOnce(state: State, { goal, auto }: Run): State {
   const amount = runAmount(thatDay, goal);
   if (amount === 0) return movedOn([]);
   if (findRow(state.transactions, id)) return movedOn();
-  const account = withId(state.accounts, accountId);
+  const account = findById(state.accounts, accountId);
   const otherSkips = auto.skippedRuns.filter((day) => day !== date);
   if (!account || balanceOf(thatDay, account) < amount) return movedOn([...otherSkips, date]);
 

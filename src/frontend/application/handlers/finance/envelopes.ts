@@ -1,9 +1,9 @@
 import { type Month, monthOf } from '../../../domain/calendar/month';
 import { monthsOf, putRow } from '../../../domain/common/byMonth';
-import { putById } from '../../../domain/common/lists';
+import { findById, putById } from '../../../domain/common/lists';
 import { isRefusal, refuse } from '../../../domain/common/refusal';
 import { transactionsFrom } from '../../../domain/finance/history';
-import { nameKey, stillOpen, tidyName, withId, withName } from '../../../domain/finance/lookup';
+import { nameKey, stillOpen, tidyName, withName } from '../../../domain/finance/lookup';
 import type { Envelope } from '../../../domain/finance/records';
 import type { Stamp, State } from '../../state';
 import { withAllocation } from './budget';
@@ -23,7 +23,7 @@ const gatherExpenses = (state: State, { id, name }: Envelope, from: Month): Stat
 
 function saveEnvelope(state: State, form: EnvelopeForm, stamp: Stamp): FinanceChange<'envelopeExists'> {
   const open = stillOpen(state.envelopes);
-  if (form.id && !withId(open, form.id)) return refuse('gone');
+  if (form.id && !findById(open, form.id)) return refuse('gone');
   const namesake = withName(open, form.name);
   if (namesake && namesake.id !== form.id) return refuse('envelopeExists', 'name');
   const allocated = checkName(form.name) ?? readAmount(state, form, 'allocated', 'zero');
@@ -39,7 +39,7 @@ function saveEnvelope(state: State, form: EnvelopeForm, stamp: Stamp): FinanceCh
 
 /** It leaves this month and later ones, and its bills become unlinked. Earlier months keep it. */
 function deleteEnvelope(state: State, { id }: { id: string }, { today }: Stamp): FinanceChange {
-  const envelope = withId(state.envelopes, id);
+  const envelope = findById(state.envelopes, id);
   if (!envelope) return refuse('gone');
   const closed: State = {
     ...state,

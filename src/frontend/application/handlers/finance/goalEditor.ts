@@ -1,5 +1,6 @@
+import { findById } from '../../../domain/common/lists';
 import { isRefusal, refuse } from '../../../domain/common/refusal';
-import { stillOpen, tidyName, withId } from '../../../domain/finance/lookup';
+import { stillOpen, tidyName } from '../../../domain/finance/lookup';
 import type { AutoContribution, FinanceGoal } from '../../../domain/finance/records';
 import { rhythmFrom } from '../../../domain/finance/rhythm';
 import { netFlow, postedIn } from '../../../domain/finance/totals';
@@ -49,7 +50,7 @@ function readAuto(
 /** A first run that is set for today happens at once. */
 function saveGoal(state: State, form: GoalForm, stamp: Stamp): FinanceChange<'dayHasPassed'> {
   const { id = stamp.id } = form;
-  const old = withId(stillOpen(state.financeGoals), id);
+  const old = findById(stillOpen(state.financeGoals), id);
   if (form.id && !old) return refuse('gone');
   const target = checkName(form.name) ?? readAmount(state, form, 'target');
   if (isRefusal(target)) return target;
@@ -71,10 +72,10 @@ function deleteGoal(
   { id, accountId }: { id: string; accountId: string },
   stamp: Stamp,
 ): FinanceChange {
-  const goal = withId(stillOpen(state.financeGoals), id);
+  const goal = findById(stillOpen(state.financeGoals), id);
   if (!goal) return refuse('gone');
   const amount = goal.openingAmount + netFlow(state.transactions, id);
-  if (amount > 0 && !withId(state.accounts, accountId)) return refuse('pickAccount', 'accountId');
+  if (amount > 0 && !findById(state.accounts, accountId)) return refuse('pickAccount', 'accountId');
   const refund = goalTransfer(stamp.id, stamp.today, { amount, accountId, fromGoalId: id });
   const emptied = amount > 0 ? addTransaction(state, refund) : state;
   return isRefusal(emptied) ? emptied : withGoal(emptied, { ...goal, auto: null, closed: true });

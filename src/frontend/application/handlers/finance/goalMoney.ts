@@ -1,6 +1,6 @@
 import type { Day } from '../../../domain/calendar/day';
+import { findById } from '../../../domain/common/lists';
 import { isRefusal, refuse } from '../../../domain/common/refusal';
-import { withId } from '../../../domain/finance/lookup';
 import { goalTransfer } from '../../../domain/finance/transfers';
 import type { Stamp, State } from '../../state';
 import { type FinanceChange, type Payment, readPayment } from './change';
@@ -14,7 +14,7 @@ export interface GoalMove {
 }
 
 function keepSkipped(state: State, id: string, kept: (skipped: readonly Day[]) => Day[]): State {
-  const goal = withId(state.financeGoals, id);
+  const goal = findById(state.financeGoals, id);
   if (!goal?.auto) return state;
   return withGoal(state, { ...goal, auto: { ...goal.auto, skippedRuns: kept(goal.auto.skippedRuns) } });
 }
@@ -25,7 +25,7 @@ function moveGoalMoney(
   stamp: Stamp,
 ): FinanceChange<'accountHoldsLess'> {
   const { id, way } = form;
-  if (!withId(state.financeGoals, id)) return refuse('gone');
+  if (!findById(state.financeGoals, id)) return refuse('gone');
   const payment = readPayment(state, form);
   if (isRefusal(payment)) return payment;
   const end = way === 'withdraw' ? { fromGoalId: id } : { toGoalId: id };

@@ -1,7 +1,8 @@
 import { findRow } from '../../../domain/common/byMonth';
+import { findById } from '../../../domain/common/lists';
 import { isRefusal, refuse } from '../../../domain/common/refusal';
 import type { Filing } from '../../../domain/finance/categories';
-import { tidyName, withId } from '../../../domain/finance/lookup';
+import { tidyName } from '../../../domain/finance/lookup';
 import { FINANCE_LIMITS, type Transaction } from '../../../domain/finance/records';
 import { balanceOf } from '../../../domain/finance/totals';
 import { type TransferEnds, goalOf, storedEnds } from '../../../domain/finance/transfers';
@@ -21,7 +22,7 @@ export function enterTransaction(
   old?: Transaction,
 ): FinanceChange<'accountHoldsLess'> {
   const changed = replaceTransaction(state, old, next);
-  const account = withId(state.accounts, next.accountId);
+  const account = findById(state.accounts, next.accountId);
   if (!account) return refuse('pickAccount', 'accountId');
   if (isRefusal(changed) || !next.toGoalId) return changed;
   const overdraws = balanceOf(changed, account) < Math.min(0, balanceOf(state, account));
@@ -77,7 +78,7 @@ function deleteTransaction(state: State, { id }: { id: string }): FinanceChange 
 /** An account that lost its only transaction may have been deleted since. */
 function restoreTransaction(state: State, { transaction }: { transaction: Transaction }): FinanceChange {
   const { accountId, toAccountId = accountId } = transaction;
-  const hasAccounts = withId(state.accounts, accountId) && withId(state.accounts, toAccountId);
+  const hasAccounts = findById(state.accounts, accountId) && findById(state.accounts, toAccountId);
   return hasAccounts ? addTransaction(state, transaction) : refuse('gone');
 }
 

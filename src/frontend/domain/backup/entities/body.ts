@@ -11,6 +11,7 @@ import {
   type WorkoutSession,
   type WorkoutTemplate,
 } from '../../body/records';
+import type { NumberRange } from '../../text/typedNumber';
 import { dateOf, idOf, listed, monthly, single } from '../entity';
 import {
   day,
@@ -28,7 +29,7 @@ import {
 export const photoName = z.string().refine(isPhotoName);
 
 /** A limit typed in pounds or inches can land just outside the range once it is converted. */
-const near = ({ min, max }: { min: number; max: number }): z.ZodNumber =>
+const near = ({ min, max }: NumberRange): z.ZodNumber =>
   z
     .number()
     .min(min * 0.99)

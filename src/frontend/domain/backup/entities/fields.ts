@@ -3,6 +3,7 @@ import { textLength } from '../../../../contract/textLength';
 import type { Day } from '../../calendar/day';
 import type { Month } from '../../calendar/month';
 import type { ClockTime } from '../../calendar/wallClock';
+import type { NumberRange } from '../../text/typedNumber';
 
 type Scalar = string | number | boolean | null | undefined;
 
@@ -42,7 +43,7 @@ export const id = z
   .max(200)
   .refine((text) => !(text in Object.prototype));
 
-export const wholeIn = ({ min, max }: { min: number; max: number }): z.ZodInt => z.int().min(min).max(max);
+export const wholeIn = ({ min, max }: NumberRange): z.ZodInt => z.int().min(min).max(max);
 export const wholeFrom = (min: number): z.ZodInt => wholeIn({ min, max: 1e9 });
 
 export const textUpTo = (max: number): z.ZodString =>

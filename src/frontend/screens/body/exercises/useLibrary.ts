@@ -1,5 +1,6 @@
 import { loadOnDemand } from '../../../components/common/loadOnDemand';
 import type { Exercise } from '../../../domain/body/records';
+import { findById } from '../../../domain/common/lists';
 import { useSelect } from '../../../hooks/useSelect';
 
 const { useModule: useBundled } = loadOnDemand(() => import('../../../domain/body/library'));
@@ -12,4 +13,4 @@ export function useLibrary(): readonly Exercise[] | undefined {
 }
 
 export const useCustomExercise = (id: string | undefined): Exercise | undefined =>
-  useSelect(({ customExercises }) => customExercises.find((exercise) => exercise.id === id));
+  useSelect(({ customExercises }) => findById(customExercises, id));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { HeroCard, IconButton, Text } from '../../../components/common';
 import { bestSetOf, effortsAt } from '../../../domain/body/history';
 import type { LiveExercise, LiveWorkout } from '../../../domain/body/records';
+import { findById } from '../../../domain/common/lists';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { arrange } from '../../../theme';
@@ -26,7 +27,7 @@ function LastTime({ exerciseId, timed }: Pick<LiveExercise, 'exerciseId' | 'time
 function TechniqueButton({ id }: { id: string }): ReactNode {
   const navigation = useNavigation();
   const library = useLibrary();
-  if (library && !library.some((exercise) => exercise.id === id)) return null;
+  if (library && !findById(library, id)) return null;
   return (
     <IconButton
       icon="information-circle-outline"

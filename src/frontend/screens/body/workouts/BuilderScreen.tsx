@@ -7,7 +7,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
 import { usualPlanFor } from '../../../domain/body/exercises';
 import { BODY_LIMITS, type Exercise, type TemplateItem } from '../../../domain/body/records';
-import { moveWithin, putById, sumOf } from '../../../domain/common/lists';
+import { findById, moveWithin, putById, sumOf } from '../../../domain/common/lists';
 import { useSend, useServices } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
@@ -71,7 +71,7 @@ function Plan({ items, error, onChange }: PlanProps): ReactNode {
 export function BuilderScreen({ route }: RouteProps<'WorkoutBuilder'>): ReactNode {
   const send = useSend();
   const id = route.params?.id;
-  const template = useSelect(({ workoutTemplates }) => workoutTemplates.find((each) => each.id === id));
+  const template = useSelect(({ workoutTemplates }) => findById(workoutTemplates, id));
   const form = useForm({ name: template?.name ?? '', items: template?.items ?? [] });
   return (
     <FormScreen

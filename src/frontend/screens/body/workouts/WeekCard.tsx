@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from '../../../components/charts';
 import { HeroCard, Text, TickMark } from '../../../components/common';
 import { workoutsInWeek } from '../../../domain/body/history';
-import { addDays, daysFrom, weekOf, weekdayOf } from '../../../domain/calendar/day';
+import { weekOf, weekdayOf } from '../../../domain/calendar/day';
+import { daysOfWeek, mondaysUpTo } from '../../../domain/calendar/spans';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
@@ -25,7 +26,7 @@ export function WeekCard(): ReactNode {
         <Text kind="title">{t('body.week.workouts', { count: sessions.length })}</Text>
       </View>
       <View style={styles.days}>
-        {daysFrom(weekOf(today), 7).map((day) => {
+        {daysOfWeek(weekOf(today)).map((day) => {
           const trained = sessions.some(({ date }) => date === day);
           const label = t(trained ? 'body.week.trained' : 'body.week.untrained', {
             day: formats.weekday(weekdayOf(day), 'long'),
@@ -49,14 +50,11 @@ export function WeeksChart(): ReactNode {
   const formats = useFormats();
   const today = useToday();
   const history = useSelect(({ workoutSessions }) => workoutSessions);
-  const groups = Array.from({ length: WEEKS_CHARTED }, (_, index) => {
-    const monday = addDays(weekOf(today), 7 * (index + 1 - WEEKS_CHARTED));
-    return {
-      tick: formats.date(monday),
-      name: t('body.week.of', { day: formats.date(monday) }),
-      values: [workoutsInWeek(history, monday).length],
-    };
-  });
+  const groups = mondaysUpTo(today, WEEKS_CHARTED).map((monday) => ({
+    tick: formats.date(monday),
+    name: t('common.weekOf', { date: formats.date(monday) }),
+    values: [workoutsInWeek(history, monday).length],
+  }));
   return (
     <BarChart
       title={t('body.week.chart')}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, Button, Field, Section, Segments } from '../../../components/common';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
-import { withId } from '../../../domain/finance/lookup';
+import { findById } from '../../../domain/common/lists';
 import { ACCOUNT_KINDS, FINANCE_LIMITS } from '../../../domain/finance/records';
 import { balanceOf } from '../../../domain/finance/totals';
 import { withOppositeSign } from '../../../domain/money/typedMoney';
@@ -20,7 +20,7 @@ export function AccountEditorScreen({ route }: RouteProps<'AccountEditor'>): Rea
   const books = useBooks();
   const money = useMoney();
   const id = route.params?.id;
-  const account = withId(books.accounts, id);
+  const account = findById(books.accounts, id);
   const balanceShown = money.typed(account && balanceOf(books, account));
   const form = useForm({
     name: account?.name ?? '',

@@ -4,9 +4,10 @@ import { DeleteButton } from '../../../components/form/DeleteButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
 import { dayIn } from '../../../domain/calendar/month';
+import { findById } from '../../../domain/common/lists';
 import { isRefusal } from '../../../domain/common/refusal';
 import { firstDueMonth, readDueDay } from '../../../domain/finance/bills';
-import { stillOpen, withId } from '../../../domain/finance/lookup';
+import { stillOpen } from '../../../domain/finance/lookup';
 import { FINANCE_LIMITS, type PlannedBill } from '../../../domain/finance/records';
 import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
@@ -51,7 +52,7 @@ export function BillEditorScreen({ route }: RouteProps<'BillEditor'>): ReactNode
   const { plannedBills, envelopes, today } = useBooks();
   const money = useMoney();
   const id = route.params?.id;
-  const bill = withId(plannedBills, id);
+  const bill = findById(plannedBills, id);
   const form = useForm({
     name: bill?.name ?? '',
     amount: money.typed(bill?.amount),

@@ -10,7 +10,7 @@ import { useFormats } from '../../../i18n/useFormats';
 import { space } from '../../../theme';
 import { iconForName } from '../iconForName';
 import { useBooks, useMoney } from '../useBooks';
-import { dueWords } from './dueWords';
+import { billDueWords } from './billDueWords';
 import { PayBillSheet } from './PayBillSheet';
 
 const TILES = {
@@ -30,7 +30,7 @@ function BillRow({ due, onPay }: { due: DueBill; onPay: () => void }): ReactNode
   const tile = isPaid ? TILES.paid : isOverdue ? TILES.overdue : undefined;
   const status = isPaid
     ? t('finance.bills.cleared', { date: formats.date(dueOn) })
-    : dueWords(dueOn, books.today, formats);
+    : billDueWords(dueOn, books.today, formats);
   const payButton = (
     <Button
       small

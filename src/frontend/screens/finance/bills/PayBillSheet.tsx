@@ -9,7 +9,7 @@ import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { PaymentSheet } from '../components/PaymentSheet';
 import { useBooks } from '../useBooks';
-import { dueWords } from './dueWords';
+import { billDueWords } from './billDueWords';
 
 export function PayBillSheet({ due, onClose }: { due: DueBill; onClose: () => void }): ReactNode {
   const send = useSend();
@@ -37,7 +37,7 @@ export function PayBillSheet({ due, onClose }: { due: DueBill; onClose: () => vo
   return (
     <PaymentSheet
       title={t('finance.bills.payNamed', { name })}
-      about={dueWords(due.dueOn, books.today, formats)}
+      about={billDueWords(due.dueOn, books.today, formats)}
       amount={amount}
       accountId={recentTransactions(books).find(({ bill }) => bill?.id === id)?.accountId}
       confirmLabel={t('finance.bills.confirmPay')}

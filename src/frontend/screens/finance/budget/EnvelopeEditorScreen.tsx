@@ -3,8 +3,8 @@ import { Banner, Field } from '../../../components/common';
 import { DeleteButton } from '../../../components/form/DeleteButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
+import { findById } from '../../../domain/common/lists';
 import { allocationTo, assignmentOf, budgetOf, offerFor } from '../../../domain/finance/budget';
-import { withId } from '../../../domain/finance/lookup';
 import { FINANCE_LIMITS } from '../../../domain/finance/records';
 import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
@@ -19,7 +19,7 @@ export function EnvelopeEditorScreen({ route }: RouteProps<'EnvelopeEditor'>): R
   const books = useBooks();
   const money = useMoney();
   const { id, month } = route.params;
-  const envelope = withId(books.envelopes, id);
+  const envelope = findById(books.envelopes, id);
   const allocated = allocationTo(budgetOf(books, month).allocations, id);
   const offered = allocationTo(offerFor(books, month)?.allocations ?? [], id);
   const form = useForm({ name: envelope?.name ?? '', allocated: money.typed(allocated ?? offered) });

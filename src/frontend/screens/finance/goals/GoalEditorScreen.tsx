@@ -4,8 +4,8 @@ import { Field } from '../../../components/common';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { type Form, useForm } from '../../../components/form/useForm';
 import { addDays } from '../../../domain/calendar/day';
+import { findById } from '../../../domain/common/lists';
 import { usualAccountId } from '../../../domain/finance/accounts';
-import { withId } from '../../../domain/finance/lookup';
 import { AUTO_FREQUENCIES, FINANCE_LIMITS } from '../../../domain/finance/records';
 import { savedIn } from '../../../domain/finance/totals';
 import { useSend } from '../../../hooks/useRuntime';
@@ -52,7 +52,7 @@ export function GoalEditorScreen({ route }: RouteProps<'FinanceGoalEditor'>): Re
   const books = useBooks();
   const money = useMoney();
   const id = route.params?.id;
-  const goal = withId(books.financeGoals, id);
+  const goal = findById(books.financeGoals, id);
   const auto = goal?.auto;
   const savedShown = money.typed(goal && savedIn(books, goal));
   const form = useForm<GoalValues>({

@@ -8,7 +8,7 @@ import type { MoneyFormat } from '../../../domain/money/moneyFormat';
 import { t } from '../../../i18n';
 import type { Formats } from '../../../i18n/formats';
 import type { Navigate } from '../../../navigation/area';
-import { dueWords } from '../bills/dueWords';
+import { billDueWords } from '../bills/billDueWords';
 
 export const BREAKDOWN_PARTS = ['balances', 'bills', 'contributions', 'envelopes'] as const;
 export type BreakdownPart = (typeof BREAKDOWN_PARTS)[number];
@@ -43,7 +43,7 @@ export const BREAKDOWN: Record<
   bills: (books, formats) =>
     safeToSpend(books).bills.map(({ bill, dueOn }) => ({
       title: bill.name,
-      detail: dueWords(dueOn, books.today, formats),
+      detail: billDueWords(dueOn, books.today, formats),
       amount: bill.amount,
       open: (navigation) => navigation.navigate('BillEditor', { id: bill.id }),
     })),

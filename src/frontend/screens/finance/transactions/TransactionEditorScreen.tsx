@@ -5,7 +5,8 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { useForm } from '../../../components/form/useForm';
 import { Screen } from '../../../components/layout';
 import { findRow } from '../../../domain/common/byMonth';
-import { stillOpen, withId } from '../../../domain/finance/lookup';
+import { findById } from '../../../domain/common/lists';
+import { stillOpen } from '../../../domain/finance/lookup';
 import { FINANCE_LIMITS, TRANSACTION_TYPES, type Transaction } from '../../../domain/finance/records';
 import { useSend } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
@@ -22,7 +23,7 @@ import { emptyingValues, startingValues } from './startingValues';
 
 function PaidBillNotice({ id, month }: NonNullable<Transaction['bill']>): ReactNode {
   const formats = useFormats();
-  const name = useSelect(({ plannedBills }) => withId(plannedBills, id)?.name);
+  const name = useSelect(({ plannedBills }) => findById(plannedBills, id)?.name);
   if (!name) return null;
   return (
     <Banner icon="receipt" text={t('finance.transactions.paysBill', { name, month: formats.month(month) })} />
@@ -34,7 +35,7 @@ function TransactionEditor({ id, emptiesId }: NonNullable<Routes['TransactionEdi
   const books = useBooks();
   const money = useMoney();
   const old = id ? findRow(books.transactions, id) : undefined;
-  const emptied = withId(books.accounts, emptiesId);
+  const emptied = findById(books.accounts, emptiesId);
   const form = useForm(emptied ? emptyingValues(books, money, emptied) : startingValues(books, money, old));
   const { kind, category, envelopeId } = form.values;
 

@@ -50,7 +50,7 @@ export function SessionsByWeek(): ReactNode {
   const all = useSelect(({ focusSessions }) => focusSessions);
   const weeks = mondaysUpTo(today, WEEKS_SHOWN).map((monday) => ({
     tick: formats.date(monday),
-    name: t('habits.detail.weekOf', { date: formats.date(monday) }),
+    name: t('common.weekOf', { date: formats.date(monday) }),
     values: [focusInWeek(all, monday).completedCount],
   }));
   return (

@@ -12,10 +12,11 @@ import { useFormats } from '../../../i18n/useFormats';
 import { MinutesByDay, SessionsByWeek } from './FocusCharts';
 import { LatestSessions } from './LatestSessions';
 
-const HOUR = 3600;
+const SECONDS_IN_HOUR = 3600;
 
 /** From 100 hours on, the minutes no longer fit or matter. */
-const roughly = (seconds: number): number => (seconds < 100 * HOUR ? seconds : seconds - (seconds % HOUR));
+const roughly = (seconds: number): number =>
+  seconds < 100 * SECONDS_IN_HOUR ? seconds : seconds - (seconds % SECONDS_IN_HOUR);
 
 function FocusTotals(): ReactNode {
   const formats = useFormats();

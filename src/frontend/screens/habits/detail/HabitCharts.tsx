@@ -23,7 +23,7 @@ export function HabitCharts(props: { history: HabitHistory; month: Month }): Rea
     value: strength * 100,
   }));
   const weeks = weeksUpTo(history, last, WEEKS_SHOWN).map(({ monday, due, done }) => {
-    const week = t('habits.detail.weekOf', { date: formats.date(monday) });
+    const week = t('common.weekOf', { date: formats.date(monday) });
     return {
       tick: formats.date(monday),
       name: due > 0 ? `${week} · ${t('common.partOf', { part: done, whole: due })}` : week,

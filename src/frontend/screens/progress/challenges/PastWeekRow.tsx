@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type IconName, Row, Text } from '../../../components/common';
-import { isWon, sundayOf } from '../../../domain/progress/challenge';
+import { sundayOf } from '../../../domain/calendar/spans';
+import { isWon } from '../../../domain/progress/challenge';
 import type { Challenge, ChallengeType } from '../../../domain/progress/records';
 import { useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';

@@ -4,6 +4,7 @@ import type { State } from '../../../application/state';
 import { type IconName, IconTile, Row, Text } from '../../../components/common';
 import { monthOf } from '../../../domain/calendar/month';
 import { rowsIn } from '../../../domain/common/byMonth';
+import { findById } from '../../../domain/common/lists';
 import { achievementByCode } from '../../../domain/progress/catalogue';
 import { challengeOn } from '../../../domain/progress/challenge';
 import type { XpEvent } from '../../../domain/xp/ledger';
@@ -24,11 +25,11 @@ interface Earner {
 function earnerOf(state: State, { sourceType, sourceId, date }: XpEvent, formats: Formats): Earner {
   switch (sourceType) {
     case 'habit':
-      return state.habits.find(({ id }) => id === sourceId) ?? { name: t('progress.history.deletedHabit') };
+      return findById(state.habits, sourceId) ?? { name: t('progress.history.deletedHabit') };
     case 'task':
       return { name: taskById(state, sourceId)?.title ?? t('progress.history.deletedTask') };
     case 'focus': {
-      const session = rowsIn(state.focusSessions, monthOf(date)).find(({ id }) => id === sourceId);
+      const session = findById(rowsIn(state.focusSessions, monthOf(date)), sourceId);
       return { name: taskById(state, session?.taskId ?? null)?.title };
     }
     case 'challenge': {

@@ -1,6 +1,6 @@
 import type { DataHolder } from '../../../application/backup/dataHolder';
 import type { CheckedBackup } from '../../../application/backup/inspectBackup';
-import { summarize } from '../../../application/backup/summary';
+import { summariseRestore } from '../../../application/backup/summary';
 import { announce } from '../../../components/feedback/snack';
 import { isRefusal } from '../../../domain/common/refusal';
 import { t } from '../../../i18n';
@@ -52,7 +52,7 @@ export function beginRestore(data: DataHolder, show: ShowStep, onRestored?: () =
     const backup = await inspectBackup(chosen, report);
     if (isRefusal(backup)) return turnDown(explain(backup));
 
-    const summary = summarize(backup, data.current(), await photos.list());
+    const summary = summariseRestore(backup, data.current(), await photos.list());
     const replaces = summary.onPhone !== undefined || !data.isReadable;
     show({
       title: t('settings.restore.ask'),
