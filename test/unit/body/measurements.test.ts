@@ -71,13 +71,17 @@ describe('units', () => {
 });
 
 describe('the entry form', () => {
-  test.each(['93,5', ' 93.50 ', '\ufeff93.5'])('reads "%s" as 93.5', async (weightKg) => {
-    const phone = await startPhone();
-    addEntry(phone, { weightKg });
-    expect(entriesOf(phone)[0].weightKg).toBe(93.5);
-  });
+  test.each(['93,5', ' 93.50 ', '\ufeff93.5', '93,5 kg', '93.5KG '])(
+    'reads "%s" as 93.5',
+    async (weightKg) => {
+      const phone = await startPhone();
+      addEntry(phone, { weightKg });
+      expect(entriesOf(phone)[0].weightKg).toBe(93.5);
+    },
+  );
 
   test.each([
+    ['metric', { weightKg: '180 lb' }, 'weightKg', 'That doesn’t look like a number.'],
     ['metric', { weightKg: '935' }, 'weightKg', 'Enter 20 to 500 kg.'],
     ['imperial', { weightKg: '1805' }, 'weightKg', 'Enter 45 to 1102 lb.'],
     ['metric', { weightKg: '80', waistCm: '0' }, 'waistCm', 'Enter 30 to 300 cm.'],

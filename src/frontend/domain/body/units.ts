@@ -41,13 +41,13 @@ interface AmountField {
   range: NumberRange;
 }
 
-/** Reads a weight or a length into kilograms or centimetres. */
+/** Reads a weight or a length into kilograms or centimetres. Only the field's own unit may follow it. */
 export function readAmount(
   text: string,
   { field, unit, range }: AmountField,
   marks: NumberMarks,
 ): number | AmountRefusal {
-  const scaled = parseScaled(text, AMOUNT_DECIMALS, marks);
+  const scaled = parseScaled(text.trim().replace(new RegExp(`${unit}s?$`, 'i'), ''), AMOUNT_DECIMALS, marks);
   if (isRefusal(scaled)) return { ...scaled, field };
   const amount = scaled / 10 ** AMOUNT_DECIMALS;
   const min = Math.ceil(range.min / STORED_PER[unit]);
