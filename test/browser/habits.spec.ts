@@ -16,10 +16,31 @@ import {
 } from '../support/browser';
 import { centreOf, pointerFor } from '../support/pointer';
 
-test('acceptance 1: a fresh install has no habits, and offers to create one', async ({ page }) => {
+test('acceptance 1: a fresh install has no record in any section, and offers a first habit', async ({
+  page,
+}) => {
   await openApp(page);
   await finishOnboarding(page);
   await expectLevelBar(page, 0, 100);
+  for (const [name, words] of [
+    ['Tasks', 'No tasks yet'],
+    ['Body', 'No measurements yet'],
+    ['Workouts', 'No workouts yet'],
+    ['Finance', 'Start with an account'],
+    ['Transactions', 'No transactions yet'],
+    ['Budget', 'No envelopes yet'],
+    ['Goals', 'No goals yet'],
+    ['Community', 'Sign in or join'],
+    ['Home', 'Nothing due today'],
+  ]) {
+    await tab(page, name).click();
+    await expect(shown(page, words)).toBeVisible();
+  }
+  for (const name of ['Quick actions', 'Focus', 'Stats']) await button(page, name).click();
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+  await goBack(page);
+  await goBack(page);
+
   await tab(page, 'Habits').click();
   await expect(shown(page, 'No habits yet')).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
