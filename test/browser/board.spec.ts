@@ -148,3 +148,15 @@ test('a board under another tab or a card keeps only the rows that were in view'
   await checkbox(page, 'Evening walk').click();
   expect(await mountedCards.count()).toBeLessThan(50);
 });
+
+test('a task added from far down a column is in sight afterwards', async ({ page }) => {
+  await openApp(page, { start: 'sample' });
+  await tab(page, 'Tasks').click();
+  await button(page, 'Book the dentist').hover();
+  await page.mouse.wheel(0, 900);
+  await expect(button(page, 'Book the dentist')).not.toBeInViewport();
+  await button(page, 'New task').click();
+  await textbox(page, 'Title').fill('Descale the kettle');
+  await button(page, 'Add task').click();
+  await expect(button(page, 'Descale the kettle')).toBeInViewport({ ratio: 0.99 });
+});

@@ -158,3 +158,11 @@ test('deleting a card and ticking on Home can both be undone', async ({ page }) 
   await checkbox(page, 'Send the portfolio').click();
   await expectLevelBar(page, 0, 100);
 });
+
+test('a task ticked on Home has left it by the next morning', async ({ page }) => {
+  await openApp(page, { start: 'sample' });
+  await checkbox(page, 'Send the portfolio').click();
+  await expect(checkbox(page, 'Send the portfolio')).toBeChecked();
+  await page.clock.fastForward('20:00:00');
+  await expect(checkbox(page, 'Send the portfolio')).toHaveCount(0);
+});

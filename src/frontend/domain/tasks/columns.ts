@@ -60,11 +60,11 @@ export const openTasks = memoByIdentity((tasks: Tasks): readonly Task[] =>
   shardsOf(tasks).flatMap(openIn).sort(byPosition),
 );
 
-/** Open tasks that are late or due on the day, earliest deadline first. `keptIds` count even when done. */
+/** Open tasks that are late or due on the day, earliest deadline first. `keptIds` count even when done that day. */
 export function tasksDueBy(tasks: Tasks, day: Day, keptIds: readonly string[] = []): Task[] {
   return [...new Set([...openTasks(tasks), ...keptIds.flatMap((id) => findRow(tasks, id) ?? [])])]
     .flatMap((task) =>
-      task.deadline && task.deadline.day <= day
+      task.deadline && task.deadline.day <= day && (task.award?.date ?? day) === day
         ? { task, order: [deadlineOrder(task.deadline), task.createdOn, task.title, task.id].join() }
         : [],
     )

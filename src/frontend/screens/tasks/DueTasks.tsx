@@ -58,7 +58,7 @@ const DueTaskRow = memo(function DueTaskRow({
 export function DueTasks(): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
-  // A task ticked here stays until Home is left, so no row jumps under the finger and a slip can be unticked.
+  // A task ticked here stays until Home is left or the day ends, so that no row jumps and a slip can be unticked.
   const [tickedIds, setTickedIds] = useState(NONE_TICKED);
   useEffect(() => navigation.addListener('blur', () => setTickedIds(NONE_TICKED)), [navigation]);
   const keep = (id: string): void => setTickedIds((ids) => [...ids, id]);

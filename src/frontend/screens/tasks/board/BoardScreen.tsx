@@ -26,13 +26,13 @@ export function BoardScreen(): ReactNode {
   const geometry = boardGeometry(width);
   const mechanics = useBoardDrag(geometry);
 
-  /** The new task must be in sight on return, so the search is cleared and Done gives way to To do. */
+  /** To have the new task in sight on return, the search is cleared, Done gives way to To do and the top shows. */
   function addTask(): void {
     setFilter({ ...filter, query: '' });
-    if (column === 'done') {
-      setColumn('todo');
-      mechanics.surface.showColumn('todo', false);
-    }
+    const home = column === 'done' ? 'todo' : column;
+    setColumn(home);
+    mechanics.surface.showColumn(home, false);
+    mechanics.surface.showTopOf(home);
     openNewTask(navigation, send, { column, priority: filter.priority });
   }
 

@@ -63,6 +63,10 @@ export class BoardSurface {
     return { top: this.pagerFrame.y, bottom: this.pagerFrame.y + this.pagerFrame.height };
   }
 
+  showTopOf(column: Column): void {
+    this.lists[column]?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   scrollList(column: Column, by: number): void {
     const list = this.lists[column];
     list?.scrollToOffset({ offset: Math.max(0, list.getAbsoluteLastScrollOffset() + by), animated: false });

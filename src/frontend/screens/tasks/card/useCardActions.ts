@@ -3,7 +3,7 @@ import { type RefObject, useEffect, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { taskById } from '../../../application/selectors/tasks';
 import { announce, offerUndo } from '../../../components/feedback/snack';
-import type { Column } from '../../../domain/tasks/task';
+import { type Column, hasTypedContent } from '../../../domain/tasks/task';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 
@@ -58,7 +58,7 @@ export function useCardActions(id: string, titleInput: RefObject<TextInput | nul
     if (!task) return;
     send({ type: 'task/delete', id });
     navigation.goBack();
-    offerUndo(t('tasks.card.deleted'), () => send({ type: 'task/restore', task }));
+    if (hasTypedContent(task)) offerUndo(t('tasks.card.deleted'), () => send({ type: 'task/restore', task }));
   }
 
   return { wasTitleMissed, settleTyping, moveTo, duplicate, remove };
