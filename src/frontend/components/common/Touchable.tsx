@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { motion } from '../../theme';
+import { useAimedPress } from './useAimedPress';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label' | 'onPress'> {
   /** The name a screen reader speaks. */
@@ -10,6 +11,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-lab
   style?: StyleProp<ViewStyle>;
   /** Wide rows dim without shrinking. */
   still?: boolean;
+  /** For a button that people tap through quickly while its name changes. */
+  repeats?: boolean;
 }
 
 /** Everything that can be tapped is one of these, so each has a role, a name and a pressed look. */
@@ -19,17 +22,19 @@ export function Touchable({
   onPress,
   style,
   still,
+  repeats,
   disabled,
   ...rest
 }: TouchableProps): ReactNode {
   const shrinks = !useReducedMotion() && !still;
+  const press = useAimedPress(repeats ? '' : label, onPress);
   return (
     <Pressable
       {...rest}
+      {...press}
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress?.()}
       style={({ pressed }) => [
         style,
         pressed && styles.dimmed,

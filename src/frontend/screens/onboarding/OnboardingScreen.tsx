@@ -84,6 +84,7 @@ export function OnboardingScreen(): ReactNode {
       </FormBody>
       <ActionBar>
         <Button
+          repeats
           label={t(step === 'currency' ? 'onboarding.start' : 'onboarding.continue')}
           onPress={goOn}
           style={arrange.fill}
