@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { iconFont } from './src/frontend/components/common/Icon';
 import { useLaunch } from './src/frontend/hooks/useLaunch';
+import { writeNumbersWith } from './src/frontend/i18n';
 import { createFormats } from './src/frontend/i18n/formats';
 import { FormatsContext } from './src/frontend/i18n/useFormats';
 import { Launched } from './src/frontend/navigation/Launched';
@@ -18,7 +19,11 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactNode {
   const [hasFonts, fontError] = useFonts({ ...typefaces, ...iconFont });
-  const [formats] = useState(() => createFormats(services.region));
+  const [formats] = useState(() => {
+    const regional = createFormats(services.region);
+    writeNumbersWith(regional.number);
+    return regional;
+  });
   const { launch, relaunch } = useLaunch(services);
   const isReady = launch !== undefined && (hasFonts || fontError !== null);
 

@@ -161,3 +161,19 @@ test.describe('on the version 1 store', () => {
     await expect(checkbox(page, 'Read 20 pages')).not.toBeChecked();
   });
 });
+
+test.describe('on a German phone', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('a number in a sentence is written so that typing it back is accepted', async ({ page }) => {
+    await openApp(page, { start: 'empty' });
+    await openSettings(page);
+    await button(page, 'Daily goal').click();
+    await textbox(page, 'Or your own').fill('9');
+    await button(page, 'Save').click();
+    await expect(shown(page, 'Enter a number from 10 to 10.000.')).toBeVisible();
+    await textbox(page, 'Or your own').fill('10.000');
+    await button(page, 'Save').click();
+    await expect(button(page, 'Daily goal, 10.000 XP')).toBeVisible();
+  });
+});

@@ -20,3 +20,7 @@ void catalogue.init({
 });
 
 export const t = catalogue.t;
+
+/** The words are English, but `{{count, number}}` in them is written as the phone writes numbers. */
+export const writeNumbersWith = (write: (value: number) => string): void =>
+  catalogue.services.formatter?.add('number', (value) => write(value));
