@@ -35,7 +35,7 @@ const phoneProperties = [
 const phoneSyntax = [
   { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: 'Missing in Hermes on iOS.' },
 ];
-const comesWithTheAction = 'Time and ids come in with the action.';
+const comesWithTheAction = "Take the time and ids from the action's stamp.";
 
 module.exports = defineConfig([
   { ignores: ['**/dist/**', '**/.expo/**', 'test-results/**', 'screenshots/**'] },
@@ -47,6 +47,7 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       // tsc checks these, and far sooner.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
