@@ -6,7 +6,8 @@ import { createBrowserBackupServices } from './backup';
 import { fetchChunksAfterStart } from './chunks';
 import { createBrowserCommunityServices } from './community';
 import { createBrowserDisplay } from './display';
-import { toggleWithSpace } from './keyboard';
+import { keepFocusInFront } from './focus';
+import { leaveQuickActionsByKey, toggleWithSpace } from './keyboard';
 import { createBrowserPhotoServices } from './photos';
 import { createBrowserRepository } from './repository';
 
@@ -15,6 +16,8 @@ export function createBrowserServices(): Services {
   // As on a phone, a tab that is out of sight leaves the page and the keyboard's order.
   enableScreens();
   toggleWithSpace();
+  leaveQuickActionsByKey();
+  keepFocusInFront();
   fetchChunksAfterStart();
   const system = createSystemServices();
   return {

@@ -38,10 +38,15 @@
       :focus-visible {
         outline: 2px solid #f6efe6;
         outline-offset: -2px;
+        /* Clear of the tab bar and the plus. */
+        scroll-margin-block: 24px 150px;
       }
       input:focus-visible,
       textarea:focus-visible {
         outline: none;
+      }
+      ::selection {
+        background: #f2a54a66;
       }
     </style>
   </head>
