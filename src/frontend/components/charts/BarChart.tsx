@@ -42,12 +42,12 @@ export function BarChart({
   const goalLine = groups.flatMap(({ goal }, x) =>
     goal === undefined ? [] : [x - 0.5, x + 0.499].map((at) => ({ x: at, y: goal })),
   );
-  const widestTick = widestOf(groups.map(({ tick }) => tick));
+  const widestTick = widestOf(groups.map(({ tick }) => tick)) + space.xs;
   const keys = [...series, ...(goalName ? [{ name: goalName, color: 'text', mark: 'line' } as const] : [])];
 
   function reading({ name, values }: BarGroup): string {
     const parts = values.map((value, index) =>
-      [series[index]?.name, chart.formatValue(value)].filter(Boolean).join(' '),
+      [series[index]?.name, chart.formatValue(value)].filter(Boolean).join('\u00a0'),
     );
     return [name, ...(parts.length > 0 ? parts : [gapText])].join(' · ');
   }

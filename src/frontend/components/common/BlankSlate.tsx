@@ -29,7 +29,7 @@ export function BlankSlate({ icon, title, body, action }: BlankSlateProps): Reac
 }
 
 const styles = StyleSheet.create({
-  slate: { flexGrow: 1, gap: space.sm, paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  slate: { flexGrow: 1, gap: space.sm, paddingVertical: space.xxl },
   title: { marginTop: space.md },
   body: { maxWidth: 300 },
   action: { marginTop: space.lg, paddingHorizontal: space.xl },

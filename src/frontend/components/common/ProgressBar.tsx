@@ -57,6 +57,8 @@ export function ProgressBar({ label, value, max, ghostTo, thick, color }: Progre
           styles.fill,
           {
             width: widthOf(value),
+            // The first few points show as a dot, not as a sliver.
+            minWidth: value > 0 ? THICK : 0,
             transitionProperty: 'width',
             transitionDuration,
             transitionTimingFunction: 'ease-out',

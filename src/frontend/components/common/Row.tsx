@@ -11,6 +11,8 @@ export interface RowProps extends Partial<Omit<TouchableProps, 'children' | 'sty
   titleColor?: Tone;
   /** Text under the title. Give `label` too when it is not a plain string. */
   detail?: ReactNode;
+  /** Cuts a detail that can run long, when a tap shows all of it. */
+  detailLines?: number;
   /** Anything else under the text. */
   below?: ReactNode;
   icon?: IconName;
@@ -30,6 +32,7 @@ export function Row(props: RowProps): ReactNode {
     titleKind = 'label',
     titleColor,
     detail,
+    detailLines,
     below,
     icon,
     leading,
@@ -49,7 +52,7 @@ export function Row(props: RowProps): ReactNode {
           {title}
         </Text>
         {detail ? (
-          <Text kind="caption" color="muted">
+          <Text kind="caption" color="muted" numberOfLines={detailLines}>
             {detail}
           </Text>
         ) : null}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useRoom';
 import { arrange, extent, radius, space, tone } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,6 +24,9 @@ interface SegmentsProps<Value> {
 
 export function Segments<Value extends string | number>(props: SegmentsProps<Value>): ReactNode {
   const { label, role = 'radio', segments, value, onChange, equalWidths } = props;
+  const isNarrow = useIsNarrow();
+  // Where room is short, a long label borrows a little from its neighbours.
+  const share = isNarrow ? ({ minWidth: `${90 / segments.length}%` } as const) : arrange.fill;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {segments.map((segment) => {
@@ -35,7 +39,7 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
             aria-selected={role === 'tab' ? selected : undefined}
             aria-checked={role === 'radio' ? selected : undefined}
             onPress={() => onChange(segment.value)}
-            style={[styles.target, equalWidths && arrange.fill]}
+            style={[styles.target, equalWidths && share]}
           >
             <View
               style={[
@@ -49,7 +53,7 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
                 kind="chip"
                 centred
                 color={selected ? 'onAccentSoft' : segment.isDropTarget ? 'accent' : 'muted'}
-                style={styles.words}
+                style={!isNarrow && styles.roomyWords}
               >
                 {segment.label}
               </Text>
@@ -84,5 +88,5 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: tone.accentSoft },
   dropTarget: { borderStyle: 'dashed', borderColor: tone.accent },
-  words: { fontSize: 14, letterSpacing: -0.1 },
+  roomyWords: { fontSize: 14, letterSpacing: -0.1 },
 });

@@ -2,7 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { arrange, extent, radius, space, tone } from '../../theme';
-import { IconButton, type IconButtonProps, Text } from '../common';
+import { Button, type ButtonProps, IconButton, type IconButtonProps, Text } from '../common';
 
 interface HeaderProps {
   title: string;
@@ -29,6 +29,10 @@ export function Header({ title, leading, trailing, large }: HeaderProps): ReactN
       {trailing}
     </View>
   );
+}
+
+export function HeaderButton(props: Pick<ButtonProps, 'label' | 'text' | 'onPress'>): ReactNode {
+  return <Button small look="secondary" {...props} style={styles.pill} />;
 }
 
 export function HeaderPill({ buttons }: { buttons: readonly IconButtonProps[] }): ReactNode {

@@ -1,5 +1,5 @@
 export { Body, FormBody, Toolbar, useContentPadding } from './Body';
-export { Header, HeaderPill } from './Header';
+export { Header, HeaderButton, HeaderPill } from './Header';
 export { ListBody } from './ListBody';
 export { AboveBar, PlusButton } from './PlusButton';
 export { ActionBar, Screen } from './Screen';

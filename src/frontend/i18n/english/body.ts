@@ -19,7 +19,7 @@ export const body = {
   home: {
     logWeight: 'Log weight',
     noWeight: 'Log your first weight',
-    noWeightHint: 'One entry a week shows the trend.',
+    noWeightHint: 'One entry a week shows the trend',
   },
   trend: {
     metric: 'Measurement',
@@ -65,8 +65,8 @@ export const body = {
   },
   compare: {
     title: 'Compare',
-    hint: 'Any two entries, side by side',
-    needsTwo: 'Add a second entry to see what changed.',
+    hint: 'Two entries, side by side',
+    needsTwo: 'Add a second entry first',
     earlier: 'Before',
     later: 'After',
     apart: '{{count, number}} days apart',

@@ -39,7 +39,7 @@ export const common = {
   channels: { timer: 'Focus timer', reminders: 'Reminders' },
   alertsDenied:
     'Notifications are off for Hardwon, so reminders will not ring. You can allow them in your phone’s settings.',
-  remindersOff: 'These reminders are switched off in Profile and settings.',
+  remindersOff: 'These reminders are switched off in Profile & Settings.',
   showMore: 'Show more',
   crash: {
     title: 'This screen hit a problem',

@@ -13,7 +13,7 @@ export const onboarding = {
   },
   goal: {
     title: 'Set a daily goal',
-    intro: 'A habit earns 10 XP, a task 10 to 40, and a focus session 5. You can change the goal any day.',
+    intro: 'A habit earns 10 XP, a task 10 to 40, and a focus session 5. You can change it later.',
     label: 'Daily goal',
     own: 'Or your own daily goal',
     unit: 'XP',

@@ -40,7 +40,7 @@ export const progress = {
     seeAll: 'See all',
     seeAllPast: 'See all past weeks',
     nonePast: 'No results yet',
-    nonePastHint: 'Your first one arrives on Monday.',
+    nonePastHint: 'Your first one arrives on Monday',
     week: '{{first}} – {{last}}',
     won: 'Won',
     missed: 'Missed',
@@ -69,7 +69,7 @@ export const progress = {
     achievements: 'From achievements',
     achievementsHint: '{{respect}} for each one you unlock',
     reactions: 'From the community',
-    reactionsHint: '1 for each reaction to your reports, up to {{most}} a day',
+    reactionsHint: '1 for each reaction to your posts, up to {{most}} a day',
     neverFalls: 'Never goes down',
   },
   history: {

@@ -24,8 +24,8 @@ export const settings = {
   },
   reminders: {
     title: 'Reminders',
-    habits: { name: 'Habit reminders', about: 'At the time set on each habit' },
-    tasks: { name: 'Deadline reminders', about: 'When you asked for one on a task' },
+    habits: { name: 'Habit reminders', about: 'As set on each habit' },
+    tasks: { name: 'Deadline reminders', about: 'As set on each task' },
     denied: 'Notifications are off for Hardwon, so no reminder or timer alert will ring.',
     allow: 'Allow notifications',
     exact: 'Ring on the minute',
@@ -39,7 +39,7 @@ export const settings = {
     never: 'No backup yet',
     neverAbout: 'Your records live on this phone. Keep a copy somewhere else, in case you lose it.',
     last: 'Last backup {{age}}',
-    keepElsewhere: 'Keep the file off this phone.',
+    keepElsewhere: 'Keep a copy off this phone.',
     photosNever: 'It held no photos. A full backup adds them.',
     photosOlder: 'It held no photos. Those were last backed up {{age}}.',
     age: '{{count, number}} days ago',
@@ -54,7 +54,7 @@ export const settings = {
   },
   restore: {
     name: 'Restore from a backup',
-    about: 'Shows what a file holds, then asks',
+    about: 'See what a file holds first',
     returning: 'New phone? Carry on from your file',
     checking: 'Checking the file',
     checkingAbout: 'Nothing changes until you say so.',

@@ -83,7 +83,7 @@ export const tasks = {
     item: 'Item {{number}}',
     remove: 'Remove item',
     removed: 'Item removed',
-    allTicked: 'Every item is ticked. Finish the task?',
+    allTicked: 'Every item is ticked.',
     finish: 'Finish task',
   },
   focus: {
@@ -92,7 +92,7 @@ export const tasks = {
     sessions_one: '1 session completed · {{xp}} XP',
     sessions_other: '{{count, number}} sessions completed · {{xp}} XP',
     none: 'No focus time yet',
-    noneHint: 'Each finished session earns {{xp}} XP',
+    noneHint: 'Each session earns {{xp}} XP',
     stopped: '{{time}} · stopped',
     switch: {
       title: 'A timer is already running',

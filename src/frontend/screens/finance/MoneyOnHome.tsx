@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { IconTile, Row, Rows, Section } from '../../components/common';
 import { skippedContributions } from '../../domain/finance/goals';
 import { safeToSpend } from '../../domain/finance/safeToSpend';
+import { useIsNarrow } from '../../hooks/useRoom';
 import { useSelect } from '../../hooks/useSelect';
 import { t } from '../../i18n';
 import { useFormats } from '../../i18n/useFormats';
@@ -13,6 +14,7 @@ function SafeToSpendRow(): ReactNode {
   const navigation = useNavigation();
   const formats = useFormats();
   const books = useBooks();
+  const isNarrow = useIsNarrow();
   const { amount, until, isUntilPayday } = safeToSpend(books);
 
   function detail(): string {
@@ -27,7 +29,7 @@ function SafeToSpendRow(): ReactNode {
       title={t('finance.safe.title')}
       detail={detail()}
       amount={amount}
-      amountKind="heading"
+      amountKind={isNarrow ? 'label' : 'heading'}
       onPress={() => navigation.navigate('Finance', { page: 'overview' })}
     />
   );
@@ -37,7 +39,7 @@ export function MoneyOnHome(): ReactNode {
   const navigation = useNavigation();
   const hasAccounts = useSelect(({ accounts }) => accounts.length > 0);
   return (
-    <Section title={t('finance.homeTitle')}>
+    <Section title={t('finance.title')}>
       <Rows>
         {hasAccounts ? (
           <SafeToSpendRow />

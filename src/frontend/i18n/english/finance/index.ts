@@ -9,7 +9,6 @@ export const finance = {
   title: 'Finance',
   sections: 'Finance sections',
   tabs: { overview: 'Overview', transactions: 'Transactions', budget: 'Budget', goals: 'Goals' },
-  homeTitle: 'Money',
   homeHint: 'See what is safe to spend',
   homePayday: 'Payday: did your pay arrive?',
   homeSkipped: 'A goal contribution was skipped',

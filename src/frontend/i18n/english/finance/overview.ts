@@ -95,7 +95,7 @@ export const pay = {
   title: 'Income plan',
   setUp: 'Set up your payday',
   setUpHint: 'Until then, bills count to the month’s end',
-  next: 'Next pay {{date}}',
+  next: 'Next pay',
   expected: 'Expected pay',
   expectedHint: 'What reaches your account each payday.',
   repeats: 'Repeats',

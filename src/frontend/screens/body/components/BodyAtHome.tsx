@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { IconTile, Row, Rows, Section, Text } from '../../../components/common';
 import { trendOf } from '../../../domain/body/measurements';
+import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
@@ -12,6 +13,7 @@ function LatestWeight(): ReactNode {
   const formats = useFormats();
   const words = useBodyWords();
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const measurements = useSelect((state) => state.measurements);
   const [latest, before] = trendOf(measurements, 'weightKg', 2).reverse();
   const tile = <IconTile name="scale" />;
@@ -37,7 +39,7 @@ function LatestWeight(): ReactNode {
       title={title}
       detail={detail}
       label={[title, weight, detail].join(', ')}
-      value={<Text kind="heading">{weight}</Text>}
+      value={<Text kind={isNarrow ? 'label' : 'heading'}>{weight}</Text>}
       onPress={() => navigation.navigate('Tabs', { screen: 'Body' })}
     />
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Banner, Button, Icon, Loading, Row, Rows, Section } from '../../../components/common';
-import { Body, Screen } from '../../../components/layout';
+import { Banner, Icon, Loading, Row, Rows, Section } from '../../../components/common';
+import { Body, HeaderButton, Screen } from '../../../components/layout';
 import { t } from '../../../i18n';
 import type { RouteProps } from '../../../navigation/area';
 import { NumberBadge } from '../components/NumberBadge';
@@ -32,12 +32,7 @@ export function ExerciseScreen({ route }: RouteProps<'Exercise'>): ReactNode {
   const { id } = route.params;
   const exercise = useLibrary()?.find((each) => each.id === id);
   const editButton = useCustomExercise(id) && (
-    <Button
-      small
-      look="secondary"
-      label={t('common.edit')}
-      onPress={() => navigation.navigate('ExerciseEditor', { id })}
-    />
+    <HeaderButton label={t('common.edit')} onPress={() => navigation.navigate('ExerciseEditor', { id })} />
   );
   return (
     <Screen title={t('body.exercise.title')} trailing={editButton}>

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Button, type ButtonProps, Text } from '../../../components/common';
 import { offerUndo } from '../../../components/feedback/snack';
+import { HeaderButton } from '../../../components/layout';
 import { ConfirmSheet } from '../../../components/sheets';
 import { setsDone } from '../../../domain/body/history';
 import { nextOpenExercise } from '../../../domain/body/liveWorkout';
@@ -63,9 +64,7 @@ export function EndButton({ live }: { live: LiveWorkout }): ReactNode {
 
   return (
     <>
-      <Button
-        small
-        look="secondary"
+      <HeaderButton
         text={t('body.live.end')}
         label={t('body.live.endName')}
         onPress={() => setIsAsking(true)}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HeroCard, IconButton, Text } from '../../../components/common';
 import { bestSetOf, effortsAt } from '../../../domain/body/history';
 import type { LiveExercise, LiveWorkout } from '../../../domain/body/records';
 import { findById } from '../../../domain/common/lists';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
-import { arrange } from '../../../theme';
+import { arrange, space } from '../../../theme';
 import { HeroName } from '../components/HeroName';
 import { useLibrary } from '../exercises/useLibrary';
 import { useBodyWords } from '../useBodyWords';
@@ -35,6 +35,7 @@ function TechniqueButton({ id }: { id: string }): ReactNode {
       color="onHero"
       label={t('body.exercise.steps')}
       onPress={() => navigation.navigate('Exercise', { id })}
+      style={styles.technique}
     />
   );
 }
@@ -42,7 +43,7 @@ function TechniqueButton({ id }: { id: string }): ReactNode {
 export function ExerciseInHand({ live, exercise }: { live: LiveWorkout; exercise: LiveExercise }): ReactNode {
   return (
     <HeroCard style={arrange.stack}>
-      <View>
+      <View style={styles.name}>
         <View style={arrange.spread}>
           <View style={arrange.fill}>
             <HeroName name={exercise.name} />
@@ -55,3 +56,8 @@ export function ExerciseInHand({ live, exercise }: { live: LiveWorkout; exercise
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { gap: space.xs },
+  technique: { alignSelf: 'flex-start', marginVertical: -space.xs, marginHorizontal: -space.sm },
+});

@@ -12,7 +12,7 @@ export function CompareLink(): ReactNode {
     <Rows>
       <Row
         chevron
-        leading={<IconTile name="git-compare" />}
+        leading={<IconTile name="images" />}
         title={t('body.compare.title')}
         detail={t(hasTwo ? 'body.compare.hint' : 'body.compare.needsTwo')}
         onPress={() => navigation.navigate(hasTwo ? 'CompareEntries' : 'EntryEditor')}

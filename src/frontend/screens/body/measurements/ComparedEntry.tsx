@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, Rows } from '../../../components/common';
 import { SheetRow } from '../../../components/sheets';
 import { type EntryPair, newestEntries } from '../../../domain/body/measurements';
+import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
@@ -18,6 +19,7 @@ interface ComparedEntryProps {
 
 export function ComparedEntry({ pair, side, onChoose }: ComparedEntryProps): ReactNode {
   const measurements = useSelect((state) => state.measurements);
+  const isNarrow = useIsNarrow();
   const entry = pair[side];
   const other = side === 'earlier' ? pair.later : pair.earlier;
   const day = useFormats().date(entry.date, useToday());
@@ -31,7 +33,7 @@ export function ComparedEntry({ pair, side, onChoose }: ComparedEntryProps): Rea
         <SheetRow
           title={title}
           detail={day}
-          value={<Icon name="chevron-down" size={16} color="muted" />}
+          value={!isNarrow && <Icon name="chevron-down" size={16} color="muted" />}
           sheet={(onClose) => (
             <EntrySheet
               title={title}

@@ -3,6 +3,7 @@ import { HeroCard, IconTile, Row, Rows, Text } from '../../../components/common'
 import type { EntryPair } from '../../../domain/body/measurements';
 import { METRICS } from '../../../domain/body/records';
 import { daysBetween } from '../../../domain/calendar/day';
+import { useIsNarrow } from '../../../hooks/useRoom';
 import { t } from '../../../i18n';
 import { useBodyWords } from '../useBodyWords';
 
@@ -11,6 +12,7 @@ const DIRECTIONS = ['trending-down', 'remove', 'trending-up'] as const;
 /** No direction is coloured good or bad: one person is cutting and the next is gaining. */
 export function Differences({ earlier, later }: EntryPair): ReactNode {
   const words = useBodyWords();
+  const isNarrow = useIsNarrow();
   const apart = t('body.compare.apart', { count: daysBetween(earlier.date, later.date) });
   const lines = METRICS.filter((metric) => (earlier[metric] ?? later[metric]) !== null).map((metric) => {
     const [from, to] = [earlier[metric], later[metric]];
@@ -43,7 +45,7 @@ export function Differences({ earlier, later }: EntryPair): ReactNode {
           {lines.map(({ name, values, change, icon }) => (
             <Row
               key={name}
-              leading={<IconTile name={icon ?? 'help'} color={icon ? 'accent' : 'muted'} />}
+              leading={!isNarrow && <IconTile name={icon ?? 'help'} color={icon ? 'accent' : 'muted'} />}
               title={name}
               detail={values}
               value={<Text kind="strong">{change}</Text>}

@@ -32,6 +32,7 @@ export function EntryRow({ entry, isChosen, onPress }: EntryRowProps): ReactNode
       leading={<EntryThumbnail name={entry.photoName} />}
       title={day}
       detail={valuesInWords({ ...entry, weightKg: null }, words) || photo}
+      detailLines={3}
       value={
         <>
           {isChosen && <TickMark checked />}

@@ -49,6 +49,7 @@ export function TemplateCard({ template: { id, name, items } }: { template: Work
       </Touchable>
       <Button
         small
+        look="secondary"
         icon="play"
         text={t('body.template.start')}
         label={t('body.template.startNamed', { name })}

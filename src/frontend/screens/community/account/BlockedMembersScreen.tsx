@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import type { BlockedMember } from '../../../../contract/schemas/members';
-import { BlankSlate, Button, Row, RowSlice } from '../../../components/common';
+import { BlankSlate, Chip, Row, RowSlice } from '../../../components/common';
 import { Screen } from '../../../components/layout';
 import { t } from '../../../i18n';
+import { Initial } from '../components/Initial';
 import { ServerList } from '../components/ServerList';
 import { useOnline } from '../hooks/useOnline';
 import { KEYS } from '../queries/client';
@@ -22,11 +23,10 @@ function BlockedRow({ member }: { member: BlockedMember }): ReactNode {
 
   return (
     <Row
+      leading={<Initial nickname={member.nickname} />}
       title={member.nickname}
       value={
-        <Button
-          small
-          look="secondary"
+        <Chip
           label={t('community.blocks.unblockMember', member)}
           text={t('community.blocks.unblock')}
           disabled={isBusy || !isOnline}

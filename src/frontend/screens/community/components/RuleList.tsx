@@ -16,7 +16,7 @@ export function RuleList(): ReactNode {
     <View role="list" aria-label={t('community.rules.title')} style={[arrange.stack, styles.list]}>
       {RULES.map(([rule, icon]) => (
         <View key={rule} role="listitem" style={arrange.tiles}>
-          <Icon name={icon} color="accent" />
+          <Icon name={icon} size={18} color="accent" />
           <Text kind="caption" style={arrange.fill}>
             {t(`community.rules.${rule}`)}
           </Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, IconTile, Row, Rows, Section, Text } from '../../../components/common';
+import { Chip, IconTile, Row, Rows, Section, Text } from '../../../components/common';
 import { addMonths } from '../../../domain/calendar/month';
 import { type DueBill, isCleared, nextBills } from '../../../domain/finance/bills';
 import { isDueSoon } from '../../../domain/finance/safeToSpend';
@@ -32,9 +32,7 @@ function BillRow({ due, onPay }: { due: DueBill; onPay: () => void }): ReactNode
     ? t('finance.bills.cleared', { date: formats.date(dueOn) })
     : billDueWords(dueOn, books.today, formats);
   const payButton = (
-    <Button
-      small
-      look="secondary"
+    <Chip
       label={t('finance.bills.payNamed', { name: bill.name })}
       text={t('finance.bills.pay')}
       onPress={onPay}
@@ -84,4 +82,4 @@ export function BillsSection(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ pay: { marginRight: space.sm } });
+const styles = StyleSheet.create({ pay: { minWidth: 56, marginRight: space.md } });

@@ -46,18 +46,18 @@ export function BudgetPage(): ReactNode {
   return (
     <>
       <Body>
+        <MonthSwitch
+          month={month}
+          onChange={setPicked}
+          first={firstMonthOf(books)}
+          last={addMonths(monthOf(books.today), MONTHS_AHEAD)}
+        />
         <Segments
           equalWidths
           label={t('finance.budget.method')}
           segments={BUDGET_METHODS.map((value) => ({ value, label: t(`finance.budget.methods.${value}`) }))}
           value={books.budgetMethod}
           onChange={(method) => send({ type: 'budget/setMethod', method })}
-        />
-        <MonthSwitch
-          month={month}
-          onChange={setPicked}
-          first={firstMonthOf(books)}
-          last={addMonths(monthOf(books.today), MONTHS_AHEAD)}
         />
         {books.budgetMethod === 'zeroBased' ? (
           <LeftToAssign key={month} month={month} />

@@ -48,4 +48,4 @@ export function MoneyHero({ caption, amount, whenNegative, children }: MoneyHero
   );
 }
 
-const styles = StyleSheet.create({ top: { gap: space.xs } });
+const styles = StyleSheet.create({ top: { gap: space.xs, marginBottom: space.xs } });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Payment } from '../../../application/handlers/finance/change';
 import type { Outcome } from '../../../application/store';
 import { Button, type ButtonProps, Text } from '../../../components/common';
@@ -7,6 +8,7 @@ import { Sheet } from '../../../components/sheets';
 import { usualAccountId } from '../../../domain/finance/accounts';
 import type { Money } from '../../../domain/money/money';
 import { t } from '../../../i18n';
+import { arrange } from '../../../theme';
 import { useBooks, useMoney } from '../useBooks';
 import { AccountPick } from './AccountPick';
 import { MoneyField } from './MoneyField';
@@ -26,7 +28,7 @@ interface PaymentSheetProps {
 
 /** Asks how much and which account, for a bill, a payday or a goal. */
 export function PaymentSheet(props: PaymentSheetProps): ReactNode {
-  const { title, about, amount, confirmLabel, onConfirm, otherAnswers = [], onClose } = props;
+  const { title, about, amount, confirmLabel, onConfirm, otherAnswers, onClose } = props;
   const books = useBooks();
   const money = useMoney();
   const form = useForm({ amount: money.typed(amount), accountId: usualAccountId(books, props.accountId) });
@@ -35,8 +37,10 @@ export function PaymentSheet(props: PaymentSheetProps): ReactNode {
     if (form.accepts(onConfirm({ ...form.values, marks: money.marks() }))) onClose();
   }
 
+  // Several buttons scroll with the form, since pinned above a keyboard they would leave it no room.
+  const confirmButton = <Button label={confirmLabel} onPress={confirm} />;
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={confirmLabel} onPress={confirm} />}>
+    <Sheet title={title} onClose={onClose} footer={!otherAnswers && confirmButton}>
       <Text color="muted">{about}</Text>
       <MoneyField {...form.field('amount')} label={t('finance.amount')} autoFocus={amount === undefined} />
       <PickRows error={form.errorOf('accountId')}>
@@ -46,18 +50,22 @@ export function PaymentSheet(props: PaymentSheetProps): ReactNode {
           onChoose={(accountId) => form.set({ accountId })}
         />
       </PickRows>
-      {otherAnswers.map(({ label, onPress }) => (
-        <Button
-          key={label}
-          small
-          look="secondary"
-          label={label}
-          onPress={() => {
-            onClose();
-            onPress?.();
-          }}
-        />
-      ))}
+      {otherAnswers && (
+        <View style={arrange.tightStack}>
+          {confirmButton}
+          {otherAnswers.map(({ label, onPress }) => (
+            <Button
+              key={label}
+              look="secondary"
+              label={label}
+              onPress={() => {
+                onClose();
+                onPress?.();
+              }}
+            />
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -44,15 +44,22 @@ export function IncomePlanSection(): ReactNode {
           {plan ? (
             <MoneyRow
               {...row}
-              title={t('finance.pay.next', { date: formats.date(plan.nextPayday, today) })}
-              detail={t(`finance.frequencies.${plan.frequency}`)}
+              title={t('finance.pay.next')}
+              detail={[formats.date(plan.nextPayday, today), t(`finance.frequencies.${plan.frequency}`)].join(
+                ' · ',
+              )}
               amount={plan.expectedAmount}
             />
           ) : (
             <Row {...row} chevron title={t('finance.pay.setUp')} detail={t('finance.pay.setUpHint')} />
           )}
           {daysToPay > 0 && daysToPay <= MOST_DAYS_EARLY && (
-            <Row chevron title={t('finance.pay.early')} onPress={() => setIsRecording(true)} />
+            <Row
+              chevron
+              leading={<IconTile name="cash" />}
+              title={t('finance.pay.early')}
+              onPress={() => setIsRecording(true)}
+            />
           )}
         </Rows>
       </Section>

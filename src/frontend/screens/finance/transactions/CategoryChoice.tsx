@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Chips, Field, Text } from '../../../components/common';
+import { Chip, Chips, Field, Section } from '../../../components/common';
 import { type Filing, filingNamed, filingsFor } from '../../../domain/finance/categories';
 import { nameKey } from '../../../domain/finance/lookup';
 import { FINANCE_LIMITS } from '../../../domain/finance/records';
 import { t } from '../../../i18n';
-import { arrange, space } from '../../../theme';
+import { space } from '../../../theme';
 import { useBooks } from '../useBooks';
 
 const OFFERED_AT_FIRST = 5;
@@ -33,35 +33,34 @@ export function CategoryChoice({ type, value, onChange, error }: CategoryChoiceP
   );
 
   return (
-    <View style={[arrange.stack, !showsAll && styles.chipsLast]}>
-      <Text aria-hidden kind="chip" color="muted">
-        {title}
-      </Text>
-      <Chips radioLabel={title}>
-        {(showsAll ? filings : recent).map((filing) => (
-          <Chip
-            key={filing.category}
-            role="radio"
-            icon={filing.envelopeId ? 'mail' : undefined}
-            iconColor="accent"
-            label={
-              filing.envelopeId
-                ? t('finance.transactions.envelopeNamed', { name: filing.category })
-                : filing.category
-            }
-            text={filing.category}
-            selected={isChosen(filing)}
-            onPress={() => onChange(filing)}
-          />
-        ))}
-        {!showsAll && (
-          <Chip
-            icon="add"
-            label={t('finance.transactions.moreCategories')}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
-      </Chips>
+    <View style={[styles.choice, !showsAll && styles.chipsLast]}>
+      <Section title={title}>
+        <Chips radioLabel={title}>
+          {(showsAll ? filings : recent).map((filing) => (
+            <Chip
+              key={filing.category}
+              role="radio"
+              icon={filing.envelopeId ? 'mail' : undefined}
+              iconColor="accent"
+              label={
+                filing.envelopeId
+                  ? t('finance.transactions.envelopeNamed', { name: filing.category })
+                  : filing.category
+              }
+              text={filing.category}
+              selected={isChosen(filing)}
+              onPress={() => onChange(filing)}
+            />
+          ))}
+          {!showsAll && (
+            <Chip
+              icon="add"
+              label={t('finance.transactions.moreCategories')}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
+        </Chips>
+      </Section>
       {showsAll && (
         <Field
           label={t('finance.transactions.ownCategory')}
@@ -76,4 +75,4 @@ export function CategoryChoice({ type, value, onChange, error }: CategoryChoiceP
   );
 }
 
-const styles = StyleSheet.create({ chipsLast: { marginBottom: space.md } });
+const styles = StyleSheet.create({ choice: { gap: space.lg }, chipsLast: { marginBottom: space.md } });

@@ -33,6 +33,7 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
       leading={<IconTile name={iconOf(transaction, category)} color={INKS[type].icon} />}
       title={category || t(`finance.transactions.types.${type}`)}
       detail={[note, place].filter(Boolean).join(' · ')}
+      detailLines={2}
       amount={type === 'expense' ? -amount : amount}
       amountColor={INKS[type].amount}
       signed={type === 'income'}

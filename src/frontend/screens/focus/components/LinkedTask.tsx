@@ -59,6 +59,7 @@ export function LinkedTask({ timer: { taskId, active, workCompleted } }: { timer
       {workCompleted && !award && (
         <Button
           small
+          look="secondary"
           icon="checkmark-done"
           label={t('focus.completeTask', { xp: XP_FOR.task[task.priority] })}
           onPress={() => send({ type: 'task/move', id, column: 'done' })}

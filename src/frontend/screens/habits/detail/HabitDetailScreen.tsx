@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { habitById, historyOf } from '../../../application/selectors/habits';
-import { Banner, Button, Figures } from '../../../components/common';
-import { Body, Screen } from '../../../components/layout';
+import { Banner, Figures } from '../../../components/common';
+import { Body, HeaderButton, Screen } from '../../../components/layout';
 import { GoneScreen } from '../../../components/layout/GoneScreen';
 import { type Month, monthOf } from '../../../domain/calendar/month';
 import { isPaused } from '../../../domain/habits/habit';
@@ -14,7 +13,6 @@ import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import type { RouteProps } from '../../../navigation/area';
-import { radius } from '../../../theme';
 import { HabitCalendar } from './HabitCalendar';
 import { HabitCharts } from './HabitCharts';
 import { HabitFacts } from './HabitFacts';
@@ -77,12 +75,9 @@ export function HabitDetailScreen({ route }: RouteProps<'HabitDetail'>): ReactNo
   }
 
   const editButton = (
-    <Button
-      small
-      look="secondary"
+    <HeaderButton
       label={t('common.edit')}
       onPress={() => navigation.navigate('HabitEditor', { id }, { pop: true })}
-      style={styles.edit}
     />
   );
   return (
@@ -95,5 +90,3 @@ export function HabitDetailScreen({ route }: RouteProps<'HabitDetail'>): ReactNo
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ edit: { borderRadius: radius.round } });

@@ -6,7 +6,6 @@ import { WEEKDAYS, type Weekday, weekdaysFrom } from '../../../domain/calendar/d
 import { toggled } from '../../../domain/common/lists';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
-import { space } from '../../../theme';
 import { WORKING_WEEK } from '../scheduleWords';
 
 const MODES = ['everyDay', 'chosenDays'] as const;
@@ -52,7 +51,7 @@ export function ScheduleChoice({ value, onChange, error }: ScheduleChoiceProps):
               />
             ))}
           </View>
-          <FieldNote error={error} />
+          <FieldNote collapses error={error} />
         </View>
       )}
     </Section>
@@ -60,5 +59,5 @@ export function ScheduleChoice({ value, onChange, error }: ScheduleChoiceProps):
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', marginHorizontal: -2, marginBottom: space.xs },
+  week: { flexDirection: 'row', marginHorizontal: -2 },
 });

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { unlockedCount } from '../../../application/selectors/achievements';
 import { Section, Text, Touchable, cardLook } from '../../../components/common';
 import type { Achievement } from '../../../domain/progress/catalogue';
+import { useRoomForText } from '../../../hooks/useRoom';
 import { useSelect } from '../../../hooks/useSelect';
 import { useFormats } from '../../../i18n/useFormats';
 import { extent, space, tone } from '../../../theme';
 import { Medal } from '../components/Medal';
-import { useRoomForText } from '../useRoomForText';
 import { partOf } from '../words';
 import { type OpenAchievement, useAchievement } from './useAchievement';
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { thisWeeksChallenge, todaysGoal, todaysXp } from '../../../application/selectors/rewards';
 import { Icon, ProgressBar, Text, Touchable, cardLook } from '../../../components/common';
+import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
-import { arrange, extent, space } from '../../../theme';
-import { useRoomForText } from '../useRoomForText';
+import { arrange, space } from '../../../theme';
 import { challengeWords } from '../words';
 import { TapArea } from './TapArea';
 
@@ -56,7 +56,7 @@ function DailyGoalTile(): ReactNode {
 
 function ChallengeTile(): ReactNode {
   const formats = useFormats();
-  const isNarrow = useRoomForText() < extent.narrow;
+  const isNarrow = useIsNarrow();
   const challenge = useSelect(thisWeeksChallenge);
   if (!challenge) return null;
   return (

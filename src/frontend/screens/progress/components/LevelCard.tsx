@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { levelOf } from '../../../application/selectors/rewards';
 import { HeroCard, Icon, Text, Touchable } from '../../../components/common';
 import { respectOf } from '../../../domain/progress/respect';
+import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, extent } from '../../../theme';
-import { useRoomForText } from '../useRoomForText';
 import { LevelBar } from './LevelBar';
 import { TapArea } from './TapArea';
 
@@ -18,7 +18,7 @@ export function LevelCard(): ReactNode {
   const today = useToday();
   const level = useSelect((state) => levelOf(state).level);
   const respect = useSelect(respectOf);
-  const isCramped = useRoomForText() < extent.narrow && level >= 10;
+  const isCramped = useIsNarrow() && level >= 10;
   const openHistory = (): void => navigation.navigate('XpHistory');
   return (
     <TapArea onPress={openHistory}>

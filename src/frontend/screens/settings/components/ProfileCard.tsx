@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { levelOf } from '../../../application/selectors/rewards';
 import { Divider, HeroCard, Text } from '../../../components/common';
 import { Mark } from '../../../components/common/Mark';
 import { respectOf } from '../../../domain/progress/respect';
 import { totalXp } from '../../../domain/xp/ledger';
+import { useIsNarrow } from '../../../hooks/useRoom';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
-import { arrange, extent, radius, space, tone } from '../../../theme';
+import { arrange, radius, space, tone } from '../../../theme';
 
 const FIGURES = ['level', 'xp', 'respect'] as const;
 
 export function ProfileCard(): ReactNode {
   const formats = useFormats();
   const { clock } = useServices();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const nickname = useSelect(({ communityMember }) => communityMember?.nickname);
   const createdAt = useSelect(({ profile }) => profile.createdAt);
@@ -43,7 +44,7 @@ export function ProfileCard(): ReactNode {
       <View style={arrange.wrap}>
         {FIGURES.map((figure) => (
           <View key={figure} accessible style={styles.figure}>
-            <Text kind={width < extent.narrow ? 'heading' : 'title'}>{formats.number(figures[figure])}</Text>
+            <Text kind={isNarrow ? 'heading' : 'title'}>{formats.number(figures[figure])}</Text>
             <Text kind="caption" color="onHero">
               {t(`settings.profile.${figure}`)}
             </Text>

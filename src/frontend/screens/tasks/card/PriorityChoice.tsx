@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Section, Text, Touchable, cardLook } from '../../../components/common';
 import { PRIORITIES, type Task } from '../../../domain/tasks/task';
 import { XP_FOR } from '../../../domain/xp/ledger';
+import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
@@ -11,6 +12,7 @@ import { arrange, space, tone } from '../../../theme';
 export function PriorityChoice({ id, priority: chosen }: Pick<Task, 'id' | 'priority'>): ReactNode {
   const send = useSend();
   const formats = useFormats();
+  const isNarrow = useIsNarrow();
   return (
     <Section title={t('tasks.priority.label')}>
       <View role="radiogroup" aria-label={t('tasks.priority.label')} style={arrange.wrap}>
@@ -27,6 +29,7 @@ export function PriorityChoice({ id, priority: chosen }: Pick<Task, 'id' | 'prio
               style={[
                 cardLook.surface,
                 styles.choice,
+                !isNarrow && styles.even,
                 priority === chosen && { borderColor: tone[priority], backgroundColor: tone.raised },
               ]}
             >
@@ -47,5 +50,6 @@ export function PriorityChoice({ id, priority: chosen }: Pick<Task, 'id' | 'prio
 
 const styles = StyleSheet.create({
   choice: { flexGrow: 1, minWidth: '28%', paddingHorizontal: space.md, paddingVertical: 10 },
+  even: { flexBasis: 0, paddingRight: space.xs },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Text } from '../../../components/common';
+import { useIsNarrow } from '../../../hooks/useRoom';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
-import { arrange, extent } from '../../../theme';
+import { arrange } from '../../../theme';
 
 const MARKS = {
   saved: { name: 'checkmark-circle', color: 'good' },
@@ -14,10 +15,10 @@ const MARKS = {
 
 export function SavedMark(): ReactNode {
   const status = useStore(useRuntime().store.saver.status);
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <View style={arrange.tightRow}>
-      {width >= extent.narrow && <Icon {...MARKS[status]} size={16} />}
+      {!isNarrow && <Icon {...MARKS[status]} size={16} />}
       <Text kind="caption" color={status === 'failed' ? 'bad' : 'muted'} maxFontSizeMultiplier={1.2}>
         {t(`tasks.card.${status}`)}
       </Text>

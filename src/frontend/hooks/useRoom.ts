@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { extent } from '../../theme';
+import { extent } from '../theme';
 
 /** The content column's width as text finds it: large system fonts make it narrower. */
 export function useRoomForText(): number {
   const { width, fontScale } = useWindowDimensions();
   return Math.min(width, extent.column) / fontScale;
 }
+
+export const useIsNarrow = (): boolean => useRoomForText() < extent.narrow;
