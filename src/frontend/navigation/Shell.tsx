@@ -33,6 +33,9 @@ const THEME: Theme = {
   },
 };
 
+// From iOS 26 a swipe anywhere goes back, which would take the swipes of calendars and charts.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const PUSHED_ROUTES = AREAS.flatMap(({ routes }) => Object.entries(routes) as [string, ComponentType][]);
 
 // Opening another record pushes a screen of its own, so nothing typed for one shows up in another.
@@ -60,7 +63,7 @@ export function Shell(): ReactNode {
         onReady={() => setIsReady(true)}
       >
         <Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={SCREEN_OPTIONS}
           screenLayout={({ children, route }) => (
             <CrashGuard isPushed={PUSHED_ROUTES.some(([name]) => name === route.name)}>{children}</CrashGuard>
           )}

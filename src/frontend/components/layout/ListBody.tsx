@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { arrange } from '../../theme';
 import { useContentPadding } from './Body';
 
@@ -14,6 +14,8 @@ export function ListBody<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
     <View style={[arrange.fill, arrange.column]}>
       <FlashList
         keyboardShouldPersistTaps="handled"
+        // The keyboard lies over the list, and would hide the last results of a search.
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
         contentContainerStyle={padding}
         {...props}

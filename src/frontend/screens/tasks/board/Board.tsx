@@ -39,7 +39,7 @@ export function Board({
   return (
     <>
       <GestureDetector gesture={gesture} touchAction="manipulation">
-        <View collapsable={false} style={[arrange.fill, styles.board]}>
+        <View collapsable={false} style={arrange.fill}>
           <ColumnTabs filter={filter} column={column} drag={drag} onChoose={chooseColumn} />
           <ScrollView
             ref={(pager) => surface.attachPager(pager)}
@@ -77,4 +77,4 @@ export function Board({
   );
 }
 
-const styles = StyleSheet.create({ board: { zIndex: 1 }, pager: { flex: 1, marginLeft: PAGER_INSET } });
+const styles = StyleSheet.create({ pager: { flex: 1, marginLeft: PAGER_INSET } });

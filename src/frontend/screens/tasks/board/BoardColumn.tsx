@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Text } from '../../../components/common';
 import { useContentPadding } from '../../../components/layout';
@@ -89,6 +89,7 @@ export function BoardColumn({
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom }}
       />
