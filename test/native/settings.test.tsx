@@ -59,6 +59,14 @@ test('a backup goes out through the share sheet and comes back through the picke
   expect(screen.getByText('Read 20 pages')).toBeOnTheScreen();
 });
 
+test('the progress sheet is gone while the share sheet is open, and a second tap starts nothing', async () => {
+  await launchApp('empty');
+  shareAsync.mockClear().mockReturnValueOnce(new Promise(() => undefined));
+  for (const name of ['Profile and settings', 'Full backup', 'Full backup']) await press(name);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+  expect(screen.queryByLabelText('Cancel')).toBeNull();
+});
+
 test('a file that could not be finished is removed and never offered', async () => {
   shareAsync.mockClear();
   const label = { name: 'half.json', mimeType: 'application/json' };

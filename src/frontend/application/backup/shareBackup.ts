@@ -14,6 +14,7 @@ export async function shareBackup(
   state: State,
   { files, photos }: Pick<Services, 'files' | 'photos'>,
   report: Report,
+  onWritten?: () => void,
 ): Promise<void> {
   const stored = new Set(await photos.list());
   const names = photoNamesIn(state).filter((name) => stored.has(name));
@@ -42,9 +43,10 @@ export async function shareBackup(
     zip.end();
   }
 
-  const stem = `hardwon-${state.today}`;
-  if (kind === 'full') return files.share({ name: `${stem}.zip`, mimeType: 'application/zip' }, writeZip);
-  return files.share({ name: `${stem}.json`, mimeType: 'application/json' }, (append) =>
-    writeRecords(state, names, append, report),
-  );
+  const ending = kind === 'full' ? 'zip' : 'json';
+  const label = { name: `hardwon-${state.today}.${ending}`, mimeType: `application/${ending}` } as const;
+  return files.share(label, async (append) => {
+    await (kind === 'full' ? writeZip(append) : writeRecords(state, names, append, report));
+    onWritten?.();
+  });
 }

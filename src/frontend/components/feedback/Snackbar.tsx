@@ -1,10 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { arrange, extent, lift, radius, space, tone } from '../../theme';
-import { Appear, Button, Text } from '../common';
+import { Appear, Banner, Button, Text } from '../common';
 import { currentSnack, dismissSnack } from './snack';
 
 const SHOWN_MS = { plain: 3500, withAction: 7000 };
@@ -49,8 +49,21 @@ export function Snackbar({ besidePlus }: { besidePlus: boolean }): ReactNode {
   );
 }
 
+/** A sheet covers the snackbar, so it repeats what is announced while it is open. */
+export function SnackInSheet(): ReactNode {
+  const snack = useStore(currentSnack);
+  const [earlier] = useState(snack);
+  if (!snack || snack === earlier) return null;
+  return (
+    <View style={styles.inSheet}>
+      <Banner icon="information-circle" text={snack.text} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   dock: { position: 'absolute', paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
+  inSheet: { paddingHorizontal: space.gutter, paddingBottom: space.md },
   besidePlus: { paddingRight: space.gutter + extent.plus + space.md },
   snack: { minHeight: extent.plus, borderRadius: radius.card, backgroundColor: tone.control },
   text: { paddingVertical: space.sm, paddingLeft: space.lg, paddingRight: space.sm },

@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { arrange, radius, space, tone } from '../../theme';
 import { Appear, IconButton, Text } from '../common';
+import { SnackInSheet } from '../feedback/Snackbar';
+import { useSheetTurn } from './useSheetTurn';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -18,6 +21,7 @@ export interface SheetProps extends PropsWithChildren {
 /** A bottom sheet, open while it is mounted. The scrim, Escape and Android's back button close it. */
 export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  if (!useSheetTurn()) return null;
   const edges = { marginTop: insets.top + space.xl, paddingBottom: insets.bottom + space.lg };
   return (
     <Modal
@@ -31,14 +35,20 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
         <Appear by="fade" style={[StyleSheet.absoluteFill, styles.scrim]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={arrange.fill} />
         </Appear>
-        <KeyboardAvoidingView behavior="padding" style={styles.dock}>
-          <Appear by="rise" style={[arrange.column, styles.sheet, holdsList && arrange.fill, edges]}>
+        {/* React Native's own view of this name hears nothing of a keyboard in Android's modal window. */}
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.dock}>
+          <Appear
+            by="rise"
+            onAccessibilityEscape={onClose}
+            style={[arrange.column, styles.sheet, holdsList && arrange.fill, edges]}
+          >
             <View style={[arrange.spread, styles.top]}>
               <Text role="heading" aria-level={2} kind="heading" style={arrange.fill}>
                 {title}
               </Text>
               <IconButton label={t('common.close')} icon="close" color="muted" onPress={onClose} />
             </View>
+            <SnackInSheet />
             {holdsList ? (
               <View style={[arrange.fill, styles.content]}>{children}</View>
             ) : (

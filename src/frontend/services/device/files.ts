@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { ChosenFile, FileExchange } from '../types/backup';
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
@@ -8,6 +9,13 @@ const pickerFolder = (): Directory => new Directory(Paths.cache, 'DocumentPicker
 
 function removeIfThere(entry: Directory | File): void {
   if (entry.exists) entry.delete();
+}
+
+const SHEET_LEAVES_MS = 400;
+
+/** iOS drops a sheet, its own or the app's, that opens or closes while another is still leaving. */
+async function letSheetLeave(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise((left) => setTimeout(left, SHEET_LEAVES_MS));
 }
 
 const readable = (file: File): ChosenFile => ({
@@ -37,11 +45,13 @@ export const deviceFiles: FileExchange = {
       removeIfThere(file);
       throw error;
     }
+    await letSheetLeave();
     await shareAsync(file.uri, { mimeType });
   },
   async choose() {
     // Any type: cloud drives and messengers often label a JSON file as plain bytes.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    await letSheetLeave();
     const [asset] = assets ?? [];
     return asset ? readable(new File(asset.uri)) : null;
   },
