@@ -39,10 +39,13 @@ export interface Formats {
 const A_SUNDAY: Day = '2023-12-31';
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
+/** Said in the tag, because Hermes on iOS does not know this calendar by the name that the option takes. */
+const inGregorian = (locale: string): string => locale.replace(/-u(?=-)|(?=-x-)|$/, '-u-ca-gregory');
+
 /** Intl is slow on phones, so a format is built on first use and remembers what it has written. */
 function dateWriter(locale: string, options: Intl.DateTimeFormatOptions): (utcMs: number) => string {
   const format = memoLatest(
-    () => new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' }),
+    () => new Intl.DateTimeFormat(inGregorian(locale), { ...options, timeZone: 'UTC' }),
   );
   const written = new Map<number, string>();
   return (utcMs) => {
@@ -58,11 +61,15 @@ function dayWriter(locale: string, options: Intl.DateTimeFormatOptions): (day: D
   return (day, today = day) => (day.slice(0, 4) === today.slice(0, 4) ? plain : withYear)(Date.parse(day));
 }
 
+function timeWriter(locale: string, options: Intl.DateTimeFormatOptions): (time: ClockTime) => string {
+  const write = dateWriter(locale, options);
+  // Hermes on Android writes the hour after midnight as 24, whichever cycle it is asked for.
+  return (time) => write(wallMs({ day: A_SUNDAY, time })).replace(/^24/, '00');
+}
+
 export function createFormats(region: Region): Formats {
   const { locale, uses24Hours } = region;
   const hourCycle = uses24Hours === null ? undefined : uses24Hours ? 'h23' : 'h12';
-  const time = dateWriter(locale, { hour: 'numeric', minute: '2-digit', hourCycle });
-  const hour = dateWriter(locale, { hour: 'numeric', hourCycle });
   const shortDay = dayWriter(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const monthAndYear = {
     short: dayWriter(locale, { month: 'short', year: 'numeric' }),
@@ -81,8 +88,9 @@ export function createFormats(region: Region): Formats {
 
   function withSign(value: number, maxDecimals: number, plus: string): string {
     numberFormats[maxDecimals] ??= new Intl.NumberFormat(locale, { maximumFractionDigits: maxDecimals });
-    const isZero = Math.round(Math.abs(value) * 10 ** maxDecimals) === 0;
-    return (isZero ? '' : value < 0 ? '−' : plus) + numberFormats[maxDecimals].format(Math.abs(value));
+    // Rounded here, since iOS would round a half to the even digit.
+    const size = Math.round(Math.abs(value) * 10 ** maxDecimals) / 10 ** maxDecimals;
+    return (size === 0 ? '' : value < 0 ? '−' : plus) + numberFormats[maxDecimals].format(size);
   }
   const number = (value: number, maxDecimals = 0): string => withSign(value, maxDecimals, '');
 
@@ -91,8 +99,8 @@ export function createFormats(region: Region): Formats {
     number,
     signed: (value, maxDecimals = 0) => withSign(value, maxDecimals, '+'),
     percent: (share) => `${number(Math.round(share * 100))}%`,
-    time: (value) => time(wallMs({ day: A_SUNDAY, time: value })),
-    hour: (value) => hour(wallMs({ day: A_SUNDAY, time: value })),
+    time: timeWriter(locale, { hour: 'numeric', minute: '2-digit', hourCycle }),
+    hour: timeWriter(locale, { hour: 'numeric', hourCycle }),
     longDay: dayWriter(locale, { weekday: 'long', day: 'numeric', month: 'long' }),
     shortDay,
     date: dayWriter(locale, { day: 'numeric', month: 'short' }),

@@ -34,14 +34,17 @@ function readRegion(): Region {
   };
 }
 
+/** Android can name its zone by the offset alone, which Hermes refuses. Without a name, Intl takes the phone's. */
+function readZone(): string | undefined {
+  const { timeZone } = getCalendars()[0];
+  return timeZone === null || /^GMT[+-]/.test(timeZone) ? undefined : timeZone;
+}
+
 export const createSystemServices = (): Pick<
   Services,
   'clock' | 'newId' | 'lifecycle' | 'region' | 'openLink'
 > => ({
-  clock: createZonedClock(
-    () => Date.now(),
-    () => getCalendars()[0].timeZone ?? undefined,
-  ),
+  clock: createZonedClock(() => Date.now(), readZone),
   newId,
   lifecycle,
   region: readRegion(),
