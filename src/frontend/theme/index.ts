@@ -1,4 +1,4 @@
 export { arrange } from './arrange';
-export { type Lettering, lettering, typefaces } from './lettering';
+export { type Lettering, largestScaleOf, lettering, typefaces } from './lettering';
 export { extent, motion, radius, space } from './measure';
 export { type Tone, gradient, lift, tone } from './tone';

@@ -4,7 +4,7 @@ import { type Month, addMonths } from '../../domain/calendar/month';
 import { t } from '../../i18n';
 import { useFormats } from '../../i18n/useFormats';
 import { arrange } from '../../theme';
-import { IconButton, Text } from '../common';
+import { IconButton, LiveText } from '../common';
 
 export interface MonthSwitchProps {
   month: Month;
@@ -32,9 +32,9 @@ export function MonthSwitch(props: MonthSwitchProps): ReactNode {
         disabled={!previous}
         onPress={() => previous && props.onChange(previous)}
       />
-      <Text aria-live="polite" kind="label" centred style={arrange.fill}>
+      <LiveText kind="label" centred style={arrange.fill}>
         {formats.month(props.month)}
-      </Text>
+      </LiveText>
       <IconButton
         icon="chevron-forward"
         color="muted"

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { arrange, space } from '../../theme';
-import { Card, IconButton, Text } from '../common';
+import { Card, IconButton, LiveText, Text } from '../common';
 import { loadOnDemand } from '../common/loadOnDemand';
 import { type AxisTick, type PlotFrame, roundTicks, widestOf } from './axis';
 import type * as Plots from './plots';
@@ -101,9 +101,9 @@ export function ChartCard(props: ChartCardProps): ReactNode {
       <View style={styles.top}>
         <View style={arrange.fill}>
           <Text kind="label">{title}</Text>
-          <Text aria-live="polite" kind="caption" color="muted">
+          <LiveText kind="caption" color="muted">
             {readings[chosenIndex]?.text()}
-          </Text>
+          </LiveText>
         </View>
         {stepButton(-1)}
         {stepButton(1)}

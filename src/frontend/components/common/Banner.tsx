@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { arrange, radius, space, tone } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useSpoken } from './spoken';
 import { Text } from './Text';
 
 interface BannerProps {
@@ -14,6 +15,7 @@ interface BannerProps {
 
 /** A notice that stays for as long as it is true. */
 export function Banner({ icon, text, isFault, action }: BannerProps): ReactNode {
+  useSpoken(isFault ? text : undefined);
   return (
     <View role={isFault ? 'alert' : 'status'} style={[arrange.wrap, styles.banner, isFault && styles.fault]}>
       <View style={styles.message}>

@@ -4,6 +4,7 @@ import { textLength } from '../../../contract/textLength';
 import { useFormats } from '../../i18n/useFormats';
 import { arrange, extent, radius, space, tone } from '../../theme';
 import { Input, type InputProps } from './Input';
+import { useSpoken } from './spoken';
 import { Text } from './Text';
 
 interface FieldNoteProps {
@@ -28,6 +29,7 @@ export function FieldNote({
   collapses,
 }: FieldNoteProps): ReactNode {
   const formats = useFormats();
+  useSpoken(error);
   const length = value.length >= limit * countFrom ? textLength(value) : -1;
   const showsCounter = length >= limit * countFrom;
   if (collapses && !error && !showsCounter) return null;

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { type Lettering, type Tone, lettering, tone } from '../../theme';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { type Lettering, type Tone, largestScaleOf, lettering, tone } from '../../theme';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -9,6 +9,12 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+// Android paints the selection at full strength, and the text on it has to stay readable.
+const SELECTION: TextInputProps =
+  Platform.OS === 'android'
+    ? { selectionColor: tone.accentSoft, cursorColor: tone.accent, selectionHandleColor: tone.accent }
+    : { selectionColor: tone.accent };
+
 /** A text input with no box. It takes no `maxLength` in this app, since that cuts a paste silently. */
 export function Input({ label, kind = 'body', color = 'text', style, ...rest }: InputProps): ReactNode {
   const { lineHeight, ...singleLine } = StyleSheet.flatten(lettering[kind]);
@@ -16,7 +22,8 @@ export function Input({ label, kind = 'body', color = 'text', style, ...rest }: 
     <TextInput
       aria-label={label}
       placeholderTextColor={tone.muted}
-      selectionColor={tone.accent}
+      {...SELECTION}
+      maxFontSizeMultiplier={largestScaleOf(kind)}
       keyboardAppearance="dark"
       scrollEnabled={rest.multiline ? false : undefined}
       {...rest}

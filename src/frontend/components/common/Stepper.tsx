@@ -4,7 +4,7 @@ import type { NumberRange } from '../../domain/text/typedNumber';
 import { t } from '../../i18n';
 import { arrange } from '../../theme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LiveText } from './spoken';
 
 interface StepperProps {
   label: string;
@@ -26,9 +26,9 @@ export function Stepper({ label, value, text, range, step = 1, onChange }: Stepp
         disabled={value <= range.min}
         onPress={() => onChange(Math.max(range.min, value - step))}
       />
-      <Text aria-live="polite" kind="strong" tabular centred style={styles.value}>
+      <LiveText kind="strong" tabular centred style={styles.value}>
         {text}
-      </Text>
+      </LiveText>
       <IconButton
         look="raised"
         icon="add"

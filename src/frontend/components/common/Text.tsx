@@ -5,7 +5,7 @@ import {
   StyleSheet,
   type TextStyle,
 } from 'react-native';
-import { type Lettering, type Tone, lettering, tone } from '../../theme';
+import { type Lettering, type Tone, largestScaleOf, lettering, tone } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
   kind?: Lettering;
@@ -25,6 +25,7 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
+      maxFontSizeMultiplier={largestScaleOf(kind)}
       {...rest}
       style={[lettering[kind], inks[color], centred && styles.centred, tabular && styles.tabular, style]}
     />

@@ -16,6 +16,7 @@ export { Divider, RowSlice, Rows } from './Rows';
 export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { type Segment, Segments } from './Segments';
+export { LiveText } from './spoken';
 export { Stepper } from './Stepper';
 export { Text, type TextProps } from './Text';
 export { Tick, TickMark } from './Tick';

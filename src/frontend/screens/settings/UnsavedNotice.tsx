@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/common';
@@ -11,11 +11,6 @@ import { arrange, space, tone } from '../../theme';
 export function UnsavedNotice(): ReactNode {
   const hasFailed = useStore(useRuntime().store.saver.status, (status) => status === 'failed');
   const { top } = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (hasFailed) AccessibilityInfo.announceForAccessibility(t('settings.unsaved'));
-  }, [hasFailed]);
-
   if (!hasFailed) return null;
   // The header below keeps its own room for the status bar, which this now covers.
   return (

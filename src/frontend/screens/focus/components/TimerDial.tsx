@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Text } from '../../../components/common';
+import { LiveText, Text } from '../../../components/common';
 import { MS_IN_MINUTE } from '../../../domain/calendar/wallClock';
 import type { FocusTimer } from '../../../domain/focus/timer';
 import { useSelect } from '../../../hooks/useSelect';
@@ -28,14 +28,9 @@ export function TimerDial({ timer: { active, cyclesDone } }: { timer: FocusTimer
       share={active ? left / (active.plannedSec * 1000) : 1}
       colors={phase === 'work' ? gradient.xp : RESTING}
     >
-      <Text
-        aria-live="polite"
-        kind="label"
-        color={phase === 'work' ? 'accent' : 'good'}
-        maxFontSizeMultiplier={1.3}
-      >
+      <LiveText kind="label" color={phase === 'work' ? 'accent' : 'good'} maxFontSizeMultiplier={1.3}>
         {phaseWords(active)}
-      </Text>
+      </LiveText>
       <Text
         role="timer"
         kind="figure"
