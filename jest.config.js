@@ -11,12 +11,14 @@ const projectFor = (platform) => ({
       {
         presets: ['babel-preset-expo'],
         plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'metro', platform },
+        caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
       },
     ],
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation|victory))',
+    // Large, and compiled already.
+    '/react-native/Libraries/Renderer/implementations/',
   ],
 });
 
