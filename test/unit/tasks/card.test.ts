@@ -103,12 +103,13 @@ describe('the checklist', () => {
   test('a pasted list loses its marks but not its numbers', async () => {
     const { act, items, task } = await openCard('Shop');
     act('checklist/enterLine', {
-      text: '\ufeff- eggs\r\n\r\n  * ham\n•tea\n1. rice\n12) salt\n- [x] oil\n1.5 litres of milk\n-5 degrees\n2 lemons\n-',
+      text: '\ufeff- eggs\r\n\r\n  * ham\n•tea\n・味噌\n1. rice\n12) salt\n- [x] oil\n1.5 litres of milk\n-5 degrees\n2 lemons\n-',
     });
     expect(items()).toEqual([
       'eggs',
       'ham',
       'tea',
+      '味噌',
       'rice',
       'salt',
       'oil',
@@ -117,6 +118,12 @@ describe('the checklist', () => {
       '2 lemons',
     ]);
     expect(task().checklist.filter(({ done }) => done)).toMatchObject([{ text: 'oil' }]);
+  });
+
+  test('a typed line keeps the number that it starts with', async () => {
+    const { act, items } = await openCard('Trip');
+    for (const text of ['3. Januar buchen', '2) or 3) people\n']) act('checklist/enterLine', { text });
+    expect(items()).toEqual(['3. Januar buchen', '2) or 3) people']);
   });
 
   test('lines past the 200th stay in the add line', async () => {

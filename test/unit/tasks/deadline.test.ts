@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { planAlerts } from '../../../src/frontend/application/effects/alerts/plan';
 import { taskById, wallClockOf } from '../../../src/frontend/application/selectors/tasks';
 import { tasksDueBy } from '../../../src/frontend/domain/tasks/columns';
-import { dueOn, isOverdue, quickDays } from '../../../src/frontend/domain/tasks/deadline';
+import { dueOn, isOverdue, quickDays, suggestedTime } from '../../../src/frontend/domain/tasks/deadline';
 import { distanceWords } from '../../../src/frontend/screens/tasks/deadlineWords';
 import { ZONES, startPhone } from '../../support/phone';
 
@@ -96,4 +96,8 @@ test.each([
   ['2027-01-06', null, 'Overdue · 2 days'],
 ])('at 11:00 on 8 January, %s %s reads "%s"', (day, time, words) => {
   expect(distanceWords(due(day, time).deadline, { day: '2027-01-08', time: '11:00' })).toBe(words);
+});
+
+test('the time that is offered first has not passed yet', () => {
+  expect(['11:00', '22:59', '23:30'].map(suggestedTime)).toEqual(['12:00', '23:00', '23:59']);
 });

@@ -1,5 +1,12 @@
 import { type Day, addDays, daysBetween, weekOf, weekdayOf } from '../calendar/day';
-import { type WallClock, addMinutes, minutesBetween } from '../calendar/wallClock';
+import {
+  type ClockTime,
+  type WallClock,
+  addMinutes,
+  clockTime,
+  hourOf,
+  minutesBetween,
+} from '../calendar/wallClock';
 import type { Deadline, ReminderLead, Task } from './task';
 
 export const QUICK_DAYS = ['today', 'tomorrow', 'weekend', 'nextWeek'] as const;
@@ -19,6 +26,10 @@ export const dueOn = (day: Day, current: Deadline | null = null): Deadline => ({
   ...current,
   day,
 });
+
+/** The next full hour, or the day's last minute when none is left. */
+export const suggestedTime = (now: ClockTime): ClockTime =>
+  hourOf(now) < 23 ? clockTime(hourOf(now) + 1, 0) : clockTime(23, 59);
 
 /** Without a time the whole day counts. */
 const hasPassed = ({ day, time }: Deadline, now: WallClock): boolean =>

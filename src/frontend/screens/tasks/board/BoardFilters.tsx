@@ -15,7 +15,7 @@ export function BoardFilters({
   filter: BoardFilter;
   onChange: (filter: BoardFilter) => void;
 }): ReactNode {
-  const [isSearching, setIsSearching] = useState(false);
+  const [isSearching, setIsSearching] = useState(filter.query !== '');
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { wallClockOf } from '../../../application/selectors/tasks';
 import { Chip, Chips, IconButton, Rows, Section } from '../../../components/common';
 import { DaySheet, SheetRow, TimeSheet } from '../../../components/sheets';
-import { clockTime, hourOf } from '../../../domain/calendar/wallClock';
-import { QUICK_DAYS, dueOn, isOverdue, quickDays } from '../../../domain/tasks/deadline';
+import { QUICK_DAYS, dueOn, isOverdue, quickDays, suggestedTime } from '../../../domain/tasks/deadline';
 import type { Deadline, Task } from '../../../domain/tasks/task';
 import { useSend } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
@@ -78,7 +77,7 @@ export function DeadlineSection({
             sheet={(onClose) => (
               <TimeSheet
                 title={t('tasks.deadline.time')}
-                value={deadline.time ?? clockTime(Math.min(23, hourOf(now.time) + 1), 0)}
+                value={deadline.time ?? suggestedTime(now.time)}
                 onChoose={(time) => set({ ...deadline, time })}
                 onClose={onClose}
               />
