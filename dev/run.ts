@@ -14,7 +14,7 @@ const server = { command: 'tsx dev/server.ts', env: { PORT: serverPort } };
 
 if (!serverPort) {
   const emails = TEST_LOGINS.slice(0, 2).map(({ email }) => email);
-  console.log('DATABASE_URL is not set, so Community runs on the in-memory stand-in.');
+  console.log('DATABASE_URL is not set, so Community uses an in-memory stand-in for its server.');
   console.log(`Sign in as ${emails.join(' or ')}, with the password ${TEST_PASSWORD}.`);
 }
 

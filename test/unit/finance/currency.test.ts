@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { openWallet } from './wallet';
 
-test('USD 1,000.00 becomes JPY 1,000, and every other amount keeps its face value too', async () => {
+test('going from dollars to yen keeps the face value of every amount', async () => {
   const wallet = await openWallet();
   wallet.spend('10');
   wallet.earn('10');

@@ -6,7 +6,7 @@ import { openWallet } from './wallet';
 
 const runDates = (wallet) => wallet.rows().map(({ date }) => date);
 
-test('Safe-to-Spend is 950 before and after a run of 50', async () => {
+test('a run of 50 that was reserved leaves Safe-to-Spend at 950', async () => {
   const wallet = await openWallet();
   const id = wallet.act('financeGoal/save', { frequency: 'monthly', nextRun: '2027-01-09' });
   expect(wallet.safe()).toBe(950_00);

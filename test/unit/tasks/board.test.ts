@@ -79,7 +79,7 @@ describe('order', () => {
     expect(titlesIn(phone, 'todo')).toEqual(['Top', ...dropped.reverse(), 'Bottom']);
   });
 
-  test('under a filter a card lands right after the visible one above it', async () => {
+  test('a drop on a filtered board goes ahead of the hidden cards in that gap', async () => {
     const phone = await startPhone();
     const [d, , , a] = ['D', 'C', 'b', 'A'].map((title) =>
       phone.addTask(title, { priority: title === 'b' ? 'low' : 'high' }),

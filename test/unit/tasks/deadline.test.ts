@@ -44,7 +44,7 @@ describe.each(ZONES)('in %s', (zone) => {
   });
 });
 
-test('a done or deleted task has no reminder', async () => {
+test('finishing or deleting a task withdraws its reminder', async () => {
   const phone = await startPhone();
   const [done, deleted] = ['A', 'B', 'C'].map((title) =>
     phone.addTask(title, due('2027-01-09', null, 'atTime')),
