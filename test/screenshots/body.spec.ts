@@ -1,6 +1,6 @@
 import { CAMERA_PHOTO, SMALL_PHOTO, addEntry, openBody } from '../support/bodyPages';
 import { button, checkbox, goBack, openApp, radio, shown, test, textbox } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, captureSheet } from '../support/capture';
 
 const LONGEST_NAME = 'Half-kneeling single-arm landmine press with a slow negative';
 
@@ -14,9 +14,7 @@ test('a year of measurements', async ({ page }) => {
   await capture(page, 'body-measurements-history', shown(page, 'History'));
   await button(page, 'Compare').click();
   await capture(page, 'body-compare-values');
-  await button(page, 'Before').click();
-  await capture(page, 'body-compare-sheet');
-  await button(page, 'Close').click();
+  await captureSheet(page, 'Before', 'body-compare-sheet');
   await goBack(page);
   await button(page, 'Add entry').click();
   await capture(page, 'body-entry-denied', shown(page, 'no access to your photos'));
@@ -57,6 +55,12 @@ test('the exercise library', async ({ page }) => {
   await button(page, 'Save').click();
   await button(page, LONGEST_NAME).click();
   await capture(page, 'body-exercise-custom');
+  await button(page, 'Edit').click();
+  await textbox(page, 'Name').clear();
+  await button(page, 'Save').click();
+  await capture(page, 'body-exercise-error');
+  await captureSheet(page, 'Back', 'discard-changes');
+  await captureSheet(page, 'Delete', 'body-exercise-delete');
 });
 
 test('the workout builder', async ({ page }) => {
@@ -75,6 +79,8 @@ test('the workout builder', async ({ page }) => {
   await capture(page, 'body-builder');
   await button(page, 'Save').click();
   await capture(page, 'body-workouts-first');
+  await button(page, LONGEST_NAME).click();
+  await captureSheet(page, 'Delete', 'body-builder-delete');
 });
 
 test('a workout from start to summary', async ({ page }) => {
@@ -90,9 +96,7 @@ test('a workout from start to summary', async ({ page }) => {
   await textbox(page, 'Reps').fill('-3');
   await button(page, 'Log set').click();
   await capture(page, 'body-live-error', radio(page, 'Overhead press'));
-  await button(page, 'Set 1').click();
-  await capture(page, 'body-live-correction');
-  await button(page, 'Close').click();
+  await captureSheet(page, 'Set 1', 'body-live-correction');
   await button(page, 'End workout').click();
   await capture(page, 'body-live-end');
   await button(page, 'Keep going').click();
@@ -103,4 +107,5 @@ test('a workout from start to summary', async ({ page }) => {
   await capture(page, 'body-live-done');
   await button(page, 'Finish workout').click();
   await capture(page, 'body-summary');
+  await captureSheet(page, 'Delete', 'body-summary-delete');
 });

@@ -10,7 +10,7 @@ import {
   test,
   textbox,
 } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, captureSheet } from '../support/capture';
 import { fillSignIn, postBy, signInAs } from '../support/community';
 import { joinWith } from '../support/members';
 import { startServer } from '../support/server';
@@ -41,9 +41,7 @@ test('the feed and a post of one’s own', async ({ page, context }) => {
   await signInAs(page, 'member@example.com');
   await checkbox(postBy(page, 'early_riser'), 'Fire').click();
   await capture(page, 'community');
-  await button(page, 'Options for the post by early_riser').click();
-  await capture(page, 'community-post-menu');
-  await button(page, 'Close').click();
+  await captureSheet(page, 'Options for the post by early_riser', 'community-post-menu');
   await button(page, 'Post').click();
   await textbox(page, 'How was today?').fill('Slow start, but the reading got done before work.');
   await page.getByRole('checkbox').nth(1).click();
@@ -62,9 +60,7 @@ test('the feed and a post of one’s own', async ({ page, context }) => {
     ['Sign out', 'sign-out'],
     ['Delete community account', 'delete-account'],
   ]) {
-    await button(page, row).click();
-    await capture(page, `community-${name}`);
-    await button(page, 'Close').click();
+    await captureSheet(page, row, `community-${name}`);
   }
   await button(page, 'Nickname').click();
   await textbox(page, 'Nickname').fill('Early_Riser');

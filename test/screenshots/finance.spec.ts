@@ -1,21 +1,15 @@
 import { button, goBack, openApp, radio, restartApp, shown, tab, test, textbox } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, captureSheet } from '../support/capture';
 import { enter, fillIn, openFinance } from '../support/financeScreens';
-
-async function captureSheet(page, opener, name) {
-  await button(page, opener).click();
-  await capture(page, `finance-${name}`);
-  await button(page, /^Close$/).click();
-}
 
 test('the overview and its editors', async ({ page }) => {
   await openApp(page, { start: 'sample' });
   await capture(page, 'finance-on-home', button(page, 'Safe to spend'));
   await tab(page, 'Finance').click();
   await capture(page, 'finance-overview');
-  await captureSheet(page, 'Bills before payday', 'breakdown');
+  await captureSheet(page, 'Bills before payday', 'finance-breakdown');
   await capture(page, 'finance-overview-bills', button(page, 'Electricity'));
-  await captureSheet(page, 'Pay Internet', 'pay-bill');
+  await captureSheet(page, 'Pay Internet', 'finance-pay-bill');
   await capture(page, 'finance-overview-month', shown(page, 'Income and expenses'));
   for (const [opener, name] of [
     ['Checking', 'account'],
@@ -24,7 +18,7 @@ test('the overview and its editors', async ({ page }) => {
   ]) {
     await button(page, opener).click();
     await capture(page, `finance-${name}`);
-    await captureSheet(page, 'Delete', `${name}-delete`);
+    await captureSheet(page, 'Delete', `finance-${name}-delete`);
     await goBack(page);
   }
   await button(page, 'Reports').click();
@@ -39,7 +33,11 @@ test('transactions', async ({ page }) => {
   await openFinance(page, { start: 'sample' });
   await tab(page, 'Transactions').click();
   await capture(page, 'finance-transactions');
-  await captureSheet(page, 'Month', 'month-filter');
+  await button(page, 'Groceries').first().click();
+  await capture(page, 'finance-transaction');
+  await captureSheet(page, 'Date', 'finance-transaction-day');
+  await goBack(page);
+  await captureSheet(page, 'Month', 'finance-month-filter');
   await textbox(page, 'Search').fill('nothing like this');
   await capture(page, 'finance-no-match');
   await button(page, 'New transaction').click();
@@ -52,7 +50,7 @@ test('transactions', async ({ page }) => {
   await capture(page, 'finance-expense-error');
   await radio(page, 'Transfer').click();
   await capture(page, 'finance-transfer');
-  await captureSheet(page, 'To', 'transfer-places');
+  await captureSheet(page, 'To', 'finance-transfer-places');
 });
 
 test('budget and goals', async ({ page }) => {
@@ -72,10 +70,40 @@ test('budget and goals', async ({ page }) => {
   await capture(page, 'finance-planned', shown(page, 'Left to assign'));
   await tab(page, 'Goals').click();
   await capture(page, 'finance-goals');
-  await captureSheet(page, 'Withdraw from Emergency fund', 'withdraw');
+  await captureSheet(page, 'Withdraw from Emergency fund', 'finance-withdraw');
   await button(page, 'Emergency fund').click();
   await capture(page, 'finance-goal');
-  await captureSheet(page, 'Delete', 'goal-delete');
+  await captureSheet(page, 'Delete', 'finance-goal-delete');
+});
+
+test('a first account, and forms that refuse', async ({ page }) => {
+  await openFinance(page, { start: 'empty' });
+  await enter(page, 'Add account', { Name: 'Cash', Balance: 'plenty' });
+  await capture(page, 'finance-account-error');
+  await fillIn(page, { Balance: '1000.40' });
+  await button(page, 'Save').click();
+  await capture(page, 'finance-first-account', button(page, 'Set up your payday'));
+  await button(page, 'Reports').click();
+  await capture(page, 'finance-empty-reports');
+  await goBack(page);
+  for (const [section, opener, name] of [
+    ['Overview', 'Add bill', 'bill'],
+    ['Overview', 'Set up your payday', 'income-plan'],
+    ['Budget', 'Add envelope', 'envelope'],
+    ['Goals', 'Add goal', 'goal'],
+  ]) {
+    await tab(page, section).click();
+    await enter(page, opener, {});
+    await capture(page, `finance-${name}-error`);
+    await goBack(page);
+  }
+  await button(page, 'Profile and settings').click();
+  await button(page, 'Currency').click();
+  await fillIn(page, { Search: 'doubloon' });
+  await capture(page, 'finance-currency-no-match');
+  await fillIn(page, { Search: 'yen' });
+  await radio(page, 'JPY').click();
+  await capture(page, 'finance-currency-rounds');
 });
 
 test('empty, and then at every limit', async ({ page }) => {
@@ -106,7 +134,7 @@ test('empty, and then at every limit', async ({ page }) => {
     await tab(page, name).click();
     await capture(page, `finance-limits-${name.toLowerCase()}`);
   }
-  await captureSheet(page, 'Answer', 'payday');
+  await captureSheet(page, 'Answer', 'finance-payday');
   await capture(page, 'finance-limits-bills', button(page, 'Add account'));
   await capture(page, 'finance-limits-month', shown(page, 'Income and expenses'));
 });

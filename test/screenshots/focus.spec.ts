@@ -1,5 +1,5 @@
 import { button, goBack, openApp, radio, shown, test } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, captureSheet } from '../support/capture';
 
 async function openTimer(page, query) {
   await openApp(page, query);
@@ -16,9 +16,7 @@ test('the timer of a lived-in app', async ({ page }) => {
   await button(page, 'Start').click();
   await page.clock.fastForward('07:15');
   await capture(page, 'focus');
-  await button(page, 'Settings').click();
-  await capture(page, 'focus-settings-sheet');
-  await button(page, 'Close').click();
+  await captureSheet(page, 'Settings', 'focus-settings-sheet');
   await button(page, 'Stats').click();
   await capture(page, 'focus-stats');
   await radio(page, 'Last 30 days').click();
@@ -26,6 +24,12 @@ test('the timer of a lived-in app', async ({ page }) => {
   await goBack(page);
   await goBack(page);
   await capture(page, 'focus-pill');
+  await button(page, 'Renew the gym pass').click();
+  await captureSheet(page, 'Focus', 'focus-switch-sheet');
+  await goBack(page);
+  await button(page, 'Send the portfolio').click();
+  await capture(page, 'focus-on-task-card', shown(page, /^Created/));
+  await goBack(page);
   await button(page, 'Open the timer').click();
   await page.clock.fastForward('18:00');
   await button(page, 'Open notification').click();

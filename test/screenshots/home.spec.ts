@@ -1,5 +1,5 @@
 import { button, openApp, test, textbox } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, captureSheet } from '../support/capture';
 
 test('onboarding and an empty Home', async ({ page }) => {
   await openApp(page);
@@ -12,9 +12,7 @@ test('onboarding and an empty Home', async ({ page }) => {
   await textbox(page, 'Or your own').fill('100');
   await button(page, 'Continue').click();
   await capture(page, 'onboarding-currency');
-  await button(page, 'Currency').click();
-  await capture(page, 'onboarding-currency-sheet');
-  await button(page, 'Close').click();
+  await captureSheet(page, 'Currency', 'onboarding-currency-sheet');
   await button(page, 'Start').click();
   await capture(page, 'home-empty');
 });

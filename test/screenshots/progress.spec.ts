@@ -1,5 +1,5 @@
 import { button, checkbox, goBack, openApp, radio, shown, tab, test, textbox } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, captureSheet } from '../support/capture';
 
 test('a year of achievements and challenges', async ({ page }) => {
   await openApp(page, { start: 'sample' });
@@ -9,9 +9,7 @@ test('a year of achievements and challenges', async ({ page }) => {
   await button(page, 'Finisher.').last().click();
   await capture(page, 'achievement-unlocked');
   await button(page, 'Close').click();
-  await button(page, 'Deep roots.').click();
-  await capture(page, 'achievement-locked');
-  await button(page, 'Close').click();
+  await captureSheet(page, 'Deep roots.', 'achievement-locked');
   await capture(page, 'achievements-respect', shown(page, 'From the community'));
   await button(page, 'See all past weeks').click();
   await capture(page, 'past-weeks');

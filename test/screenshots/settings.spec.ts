@@ -1,5 +1,5 @@
 import { button, openApp, shown, test, textbox } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, captureSheet } from '../support/capture';
 import { chooseFile, damageStore, download, fillDisk, openSettings } from '../support/data';
 
 test('settings and its sheets', async ({ page }) => {
@@ -11,18 +11,14 @@ test('settings and its sheets', async ({ page }) => {
 
   await button(page, 'Daily goal').click();
   await textbox(page, 'Or your own').fill('5');
-  await button(page, 'Save').click();
-  await capture(page, 'settings-goal-error');
-  await button(page, 'Close').click();
+  await captureSheet(page, 'Save', 'settings-goal-error');
 
   for (const [row, name] of [
     ['Focus areas', 'areas'],
     ['Units', 'units'],
     ['Delete all data', 'delete'],
   ]) {
-    await button(page, row).click();
-    await capture(page, `settings-${name}`);
-    await button(page, 'Close').click();
+    await captureSheet(page, row, `settings-${name}`);
   }
 
   await button(page, 'Privacy').click();

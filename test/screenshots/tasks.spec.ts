@@ -10,7 +10,7 @@ import {
   test,
   textbox,
 } from '../support/browser';
-import { capture } from '../support/capture';
+import { capture, captureSheet } from '../support/capture';
 import { centreOf, pointerFor } from '../support/pointer';
 
 test('the board', async ({ page }) => {
@@ -44,9 +44,7 @@ test('a saved task card', async ({ page }) => {
     ['17:00', 'time'],
     ['1 hour before', 'reminder'],
   ]) {
-    await button(page, opener).click();
-    await capture(page, `task-${name}-sheet`);
-    await button(page, 'Close').click();
+    await captureSheet(page, opener, `task-${name}-sheet`);
   }
   await capture(page, 'task-card-lower', shown(page, /^Created/));
   await checkbox(page, 'Proofread').click();

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from './browser';
+import { button, expect } from './browser';
 
 const SIZES = [
   { width: 320, height: 640 },
@@ -20,4 +20,10 @@ export async function capture(page, name, scrollTo = undefined) {
     ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`,
   );
   expect.soft(found, `axe on ${name}`).toEqual([]);
+}
+
+export async function captureSheet(page, opener, name) {
+  await button(page, opener).click();
+  await capture(page, name);
+  await button(page, /^Close$/).click();
 }

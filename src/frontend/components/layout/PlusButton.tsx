@@ -6,15 +6,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { arrange, extent, gradient, lift, motion, radius, space } from '../../theme';
 import { Icon, Touchable } from '../common';
 
-/** Floats its children just above the tab bar, at one side of the centred column. */
-export function AboveBar({ side, children }: PropsWithChildren<{ side: 'start' | 'end' }>): ReactNode {
+interface AboveBarProps extends PropsWithChildren {
+  side: 'start' | 'end';
+  /** For content that is wider than the centred column. */
+  maxWidth?: number;
+}
+
+/** Floats its children just above the tab bar, at one side of the content. */
+export function AboveBar({ side, maxWidth = extent.column, children }: AboveBarProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
       style={[
         arrange.column,
         styles.dock,
-        { bottom: bottom + extent.tabBar + space.lg, alignItems: `flex-${side}` },
+        { maxWidth, bottom: bottom + extent.tabBar + space.lg, alignItems: `flex-${side}` },
       ]}
     >
       {children}
@@ -22,17 +28,17 @@ export function AboveBar({ side, children }: PropsWithChildren<{ side: 'start' |
   );
 }
 
-interface PlusButtonProps extends PropsWithChildren {
+interface PlusButtonProps extends Omit<AboveBarProps, 'side'> {
   label: string;
   onPress: () => void;
   /** Set when it opens a menu, which is then its child. */
   expanded?: boolean;
 }
 
-export function PlusButton({ label, onPress, expanded, children }: PlusButtonProps): ReactNode {
+export function PlusButton({ label, onPress, expanded, maxWidth, children }: PlusButtonProps): ReactNode {
   const transitionDuration = useReducedMotion() ? 0 : motion.normal;
   return (
-    <AboveBar side="end">
+    <AboveBar side="end" maxWidth={maxWidth}>
       <Touchable
         label={label}
         aria-expanded={expanded}

@@ -59,7 +59,7 @@ export function BoardScreen(): ReactNode {
           />
         </Body>
       )}
-      <PlusButton label={t('tasks.new')} onPress={addTask} />
+      <PlusButton maxWidth={geometry.width} label={t('tasks.new')} onPress={addTask} />
     </>
   );
 }
