@@ -92,7 +92,7 @@ describe('the history', () => {
   test('lists each point newest first, with take-backs, as many days as asked for', async () => {
     const { xpEvents } = await aroundNewYear();
     const lines = historyLines(xpEvents, 2);
-    expect(lines.map((line) => line.day ?? line.event.xp)).toEqual([
+    expect(lines.map((line) => line.day ?? line.row.xp)).toEqual([
       '2027-01-02',
       -40,
       40,

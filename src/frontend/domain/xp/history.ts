@@ -1,4 +1,5 @@
 import type { Day } from '../calendar/day';
+import { type DayLine, underDays } from '../calendar/dayLines';
 import { monthOf } from '../calendar/month';
 import { daysUpTo } from '../calendar/spans';
 import { rowsIn, shardsOf } from '../common/byMonth';
@@ -14,24 +15,14 @@ const eventsByDay = memoByIdentity((events: readonly XpEvent[]) => {
   return days;
 });
 
-export type HistoryLine = { key: string } & (
-  { kind: 'day'; day: Day } | { kind: 'event'; event: XpEvent; first: boolean; last: boolean }
-);
-
 /** The latest days that have events, each followed by them, newest first. Older months are not read. */
-export function historyLines(ledger: Ledger, dayCount: number): HistoryLine[] {
+export function historyLines(ledger: Ledger, dayCount: number): DayLine<XpEvent>[] {
   const days: [Day, XpEvent[]][] = [];
   for (const month of shardsOf(ledger).reverse()) {
     if (days.length >= dayCount) break;
     days.push(...(Object.entries(eventsByDay(month)) as typeof days).sort(([a], [b]) => (a < b ? 1 : -1)));
   }
-  return days.slice(0, dayCount).flatMap(([day, events]): HistoryLine[] => [
-    { key: day, kind: 'day', day },
-    ...events.map((event, index) => {
-      const place = { first: index === 0, last: index === events.length - 1 };
-      return { key: `${day}/${events.length - index}`, kind: 'event', event, ...place } as const;
-    }),
-  ]);
+  return underDays(days.slice(0, dayCount).flatMap(([, events]) => events));
 }
 
 export interface RecentXp {

@@ -1,10 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BlankSlate, RowSlice, Section } from '../../../components/common';
-import { ListBody } from '../../../components/layout';
+import { BlankSlate, Section } from '../../../components/common';
+import { DayList } from '../../../components/layout/DayList';
 import type { Day } from '../../../domain/calendar/day';
+import { underDays } from '../../../domain/calendar/dayLines';
 import type { Month } from '../../../domain/calendar/month';
-import type { Transaction } from '../../../domain/finance/records';
 import { findTransactions } from '../../../domain/finance/search';
 import { useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
@@ -14,15 +14,6 @@ import { useBooks, useMoney } from '../useBooks';
 import { TransactionRow } from './TransactionRow';
 
 const BATCH = 200;
-
-type ListLine = Day | { transaction: Transaction; first: boolean; last: boolean };
-
-const underDays = (rows: readonly Transaction[]): ListLine[] =>
-  rows.flatMap((transaction, index): ListLine[] => {
-    const { date } = transaction;
-    const line = { transaction, first: rows[index - 1]?.date !== date, last: rows[index + 1]?.date !== date };
-    return line.first ? [date, line] : [line];
-  });
 
 function DayHeading({ day, isTop }: { day: Day; isTop: boolean }): ReactNode {
   const formats = useFormats();
@@ -37,15 +28,6 @@ function DayHeading({ day, isTop }: { day: Day; isTop: boolean }): ReactNode {
   );
 }
 
-const drawLine = ({ item, index }: { item: ListLine; index: number }): ReactElement =>
-  typeof item === 'string' ? (
-    <DayHeading day={item} isTop={index === 0} />
-  ) : (
-    <RowSlice first={item.first} last={item.last}>
-      <TransactionRow transaction={item.transaction} />
-    </RowSlice>
-  );
-
 interface TransactionListProps {
   query: string;
   month: Month | null;
@@ -58,11 +40,10 @@ export function TransactionList({ query, month, onShowEverything }: TransactionL
   const [limit, setLimit] = useState(BATCH);
   const found = findTransactions(books, { query, month, currency, limit });
   return (
-    <ListBody
+    <DayList
       data={underDays(found)}
-      renderItem={drawLine}
-      keyExtractor={(line) => (typeof line === 'string' ? line : line.transaction.id)}
-      getItemType={(line) => typeof line}
+      headingFor={(day, isTop) => <DayHeading day={day} isTop={isTop} />}
+      rowFor={(transaction) => <TransactionRow transaction={transaction} />}
       keyboardDismissMode="on-drag"
       onEndReachedThreshold={3}
       onEndReached={() => found.length === limit && setLimit(limit + BATCH)}

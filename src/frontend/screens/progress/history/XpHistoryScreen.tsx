@@ -1,8 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { BlankSlate, RowSlice } from '../../../components/common';
-import { Body, ListBody, Screen } from '../../../components/layout';
-import { type HistoryLine, historyLines } from '../../../domain/xp/history';
+import { type ReactNode, useState } from 'react';
+import { BlankSlate } from '../../../components/common';
+import { Body, Screen } from '../../../components/layout';
+import { DayList } from '../../../components/layout/DayList';
+import { historyLines } from '../../../domain/xp/history';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { DayHeading } from './DayHeading';
@@ -10,15 +11,6 @@ import { XpEventRow } from './XpEventRow';
 import { XpSummary } from './XpSummary';
 
 const DAYS_A_PAGE = 45;
-
-const drawLine = ({ item }: { item: HistoryLine }): ReactElement =>
-  item.kind === 'day' ? (
-    <DayHeading day={item.day} />
-  ) : (
-    <RowSlice first={item.first} last={item.last}>
-      <XpEventRow event={item.event} />
-    </RowSlice>
-  );
 
 function NoXpYet(): ReactNode {
   const navigation = useNavigation();
@@ -48,11 +40,10 @@ export function XpHistoryScreen(): ReactNode {
       {lines.length === 0 ? (
         <NoXpYet />
       ) : (
-        <ListBody
+        <DayList
           data={lines}
-          keyExtractor={({ key }) => key}
-          getItemType={({ kind }) => kind}
-          renderItem={drawLine}
+          headingFor={(day) => <DayHeading day={day} />}
+          rowFor={(event) => <XpEventRow event={event} />}
           ListHeaderComponent={XpSummary}
           onEndReached={showEarlier}
           onEndReachedThreshold={2}
