@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { restoreBackup } from '../../../src/frontend/application/backup';
-import { shareRawData, unreadableData } from '../../../src/frontend/application/backup/dataHolder';
+import { unreadableData } from '../../../src/frontend/application/backup/dataHolder';
+import { shareRawData } from '../../../src/frontend/application/backup/shareRawData';
 import { groupByMonth } from '../../../src/frontend/domain/common/byMonth';
 import { TASK_LIMITS, blankTask } from '../../../src/frontend/domain/tasks/task';
 import { createJournalledRepository } from '../../../src/frontend/services/device/storage/journalledRepository';

@@ -5,7 +5,8 @@ import { type NumberMarks, type NumberRefusal, checkRange, parseScaled } from '.
 export const FOCUS_AREAS = ['habits', 'tasks', 'body', 'finance'] as const;
 export type FocusArea = (typeof FOCUS_AREAS)[number];
 
-export type Units = 'metric' | 'imperial';
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type Units = (typeof UNIT_SYSTEMS)[number];
 
 export const DEFAULT_DAILY_GOAL = 100;
 export const DAILY_GOAL_RANGE = { min: 10, max: 10_000 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { shareRawData, unreadableData } from '../../application/backup/dataHolder';
+import { unreadableData } from '../../application/backup/dataHolder';
+import { shareRawData } from '../../application/backup/shareRawData';
 import { Banner, BlankSlate, Row, Rows } from '../../components/common';
 import { Mark } from '../../components/common/Mark';
 import { announce } from '../../components/feedback/snack';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { weekdayOf } from '../../calendar/day';
 import { findCurrency } from '../../money/currencies';
-import { DAILY_GOAL_RANGE, FOCUS_AREAS, type Profile } from '../../profile/profile';
+import { DAILY_GOAL_RANGE, FOCUS_AREAS, type Profile, UNIT_SYSTEMS } from '../../profile/profile';
 import { CHALLENGE_TYPES, type Challenge, type UnlockedAchievement } from '../../progress/records';
 import { XP_SOURCES, type XpEvent } from '../../xp/ledger';
 import { dateOf, listed, monthly, single } from '../entity';
@@ -13,7 +13,7 @@ const profile = schemaOf<Profile>()(
     // A backup can only be made after onboarding.
     createdAt: instant.nullable().refine(Boolean),
     currency: z.string().refine(findCurrency),
-    units: z.enum(['metric', 'imperial']),
+    units: z.enum(UNIT_SYSTEMS),
     focusAreas: z.array(z.enum(FOCUS_AREAS)).refine(areDistinct),
     dailyGoals: z.array(z.object({ from: day, xp: wholeIn(DAILY_GOAL_RANGE) })).refine(isOldestFirst),
     highestLevel: wholeFrom(1),

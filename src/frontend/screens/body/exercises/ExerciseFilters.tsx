@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { BlankSlate, SearchField } from '../../../components/common';
+import { SearchField } from '../../../components/common';
 import { ChipChoice } from '../../../components/form/ChipChoice';
 import { MUSCLE_GROUPS } from '../../../domain/body/records';
 import { t } from '../../../i18n';
@@ -27,16 +27,5 @@ export function ExerciseFilters({ query, onChange }: ExerciseFiltersProps): Reac
         onChange={(muscleGroup) => onChange({ ...query, muscleGroup })}
       />
     </>
-  );
-}
-
-export function NoExerciseFound({ onCreate }: { onCreate: () => void }): ReactNode {
-  return (
-    <BlankSlate
-      icon="search"
-      title={t('body.exercise.noMatch.title')}
-      body={t('body.exercise.noMatch.body')}
-      action={{ label: t('body.exercise.noMatch.action'), onPress: onCreate }}
-    />
   );
 }

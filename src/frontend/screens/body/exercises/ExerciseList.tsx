@@ -5,8 +5,9 @@ import { Loading } from '../../../components/common';
 import { ListBody, PlusButton, Toolbar } from '../../../components/layout';
 import type { Exercise } from '../../../domain/body/records';
 import { t } from '../../../i18n';
-import { ExerciseFilters, NoExerciseFound } from './ExerciseFilters';
+import { ExerciseFilters } from './ExerciseFilters';
 import { ExerciseRow } from './ExerciseRow';
+import { NoExerciseFound } from './NoExerciseFound';
 import { useExerciseSearch } from './useExerciseSearch';
 
 export function ExerciseList(): ReactNode {

@@ -9,8 +9,9 @@ import { toggled } from '../../../domain/common/lists';
 import { t } from '../../../i18n';
 import { explain } from '../../../i18n/explain';
 import { arrange } from '../../../theme';
-import { ExerciseFilters, NoExerciseFound } from './ExerciseFilters';
+import { ExerciseFilters } from './ExerciseFilters';
 import { ExerciseRow } from './ExerciseRow';
+import { NoExerciseFound } from './NoExerciseFound';
 import { useExerciseSearch } from './useExerciseSearch';
 
 interface ExercisePickerProps {

@@ -14,8 +14,9 @@ import type { RouteProps } from '../../../navigation/area';
 import type { PickedPhoto } from '../../../services/types/photos';
 import { space } from '../../../theme';
 import { useBodyWords } from '../useBodyWords';
-import { EntryDate, UnitsChoice } from './EntryChoices';
+import { EntryDate } from './EntryDate';
 import { PhotoField } from './PhotoField';
+import { UnitsChoice } from './UnitsChoice';
 
 const [WEIGHT, ...LENGTHS] = METRICS;
 

@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart } from '../../../components/charts';
 import { HeroCard, Text, TickMark } from '../../../components/common';
 import { workoutsInWeek } from '../../../domain/body/history';
 import { weekOf, weekdayOf } from '../../../domain/calendar/day';
-import { daysOfWeek, mondaysUpTo } from '../../../domain/calendar/spans';
+import { daysOfWeek } from '../../../domain/calendar/spans';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, space } from '../../../theme';
 import { WorkoutTotals } from './WorkoutTotals';
-
-const WEEKS_CHARTED = 12;
 
 export function WeekCard(): ReactNode {
   const formats = useFormats();
@@ -43,26 +40,6 @@ export function WeekCard(): ReactNode {
       </View>
       {sessions.length > 0 && <WorkoutTotals sessions={sessions} />}
     </HeroCard>
-  );
-}
-
-export function WeeksChart(): ReactNode {
-  const formats = useFormats();
-  const today = useToday();
-  const history = useSelect(({ workoutSessions }) => workoutSessions);
-  const groups = mondaysUpTo(today, WEEKS_CHARTED).map((monday) => ({
-    tick: formats.date(monday),
-    name: t('common.weekOf', { date: formats.date(monday) }),
-    values: [workoutsInWeek(history, monday).length],
-  }));
-  return (
-    <BarChart
-      title={t('body.week.chart')}
-      groups={groups}
-      range={[0, 3]}
-      formatValue={(count) => t('body.week.workouts', { count })}
-      formatTick={(count) => formats.number(count)}
-    />
   );
 }
 

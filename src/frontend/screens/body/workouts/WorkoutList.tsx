@@ -9,7 +9,8 @@ import { HistoryList } from '../components/HistoryList';
 import { PastWorkoutRow } from './PastWorkoutRow';
 import { ResumeCard } from './ResumeCard';
 import { TemplateCard } from './TemplateCard';
-import { WeekCard, WeeksChart } from './WeekCard';
+import { WeekCard } from './WeekCard';
+import { WeeksChart } from './WeeksChart';
 
 export function WorkoutList(): ReactNode {
   const navigation = useNavigation();

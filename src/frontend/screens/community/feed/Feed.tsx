@@ -11,7 +11,8 @@ import { useOnline } from '../hooks/useOnline';
 import { useServerCache } from '../queries/client';
 import { type FeedQuery, startFromTop, useFeed } from '../queries/feed';
 import { OwnRecordSync } from '../queries/OwnRecordSync';
-import { EmptyFeed, FeedHead } from './FeedHead';
+import { EmptyFeed } from './EmptyFeed';
+import { FeedHead } from './FeedHead';
 import { PostCard } from './PostCard';
 import { PostMenu } from './PostMenu';
 

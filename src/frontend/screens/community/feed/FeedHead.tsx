@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Member } from '../../../../contract/schemas/members';
 import { todaysPost } from '../../../application/selectors/community';
-import { Banner, BlankSlate, IconTile, Row, Rows } from '../../../components/common';
+import { Banner, IconTile, Row, Rows } from '../../../components/common';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { TodayCard } from '../components/TodayCard';
-import { useCanTakePart } from '../hooks/useOnline';
 
 export function FeedHead({ member }: { member: Member }): ReactNode {
   const navigation = useNavigation();
@@ -28,22 +27,5 @@ export function FeedHead({ member }: { member: Member }): ReactNode {
         </Rows>
       )}
     </>
-  );
-}
-
-export function EmptyFeed(): ReactNode {
-  const navigation = useNavigation();
-  const canTakePart = useCanTakePart();
-  return (
-    <BlankSlate
-      icon="chatbubbles"
-      title={t('community.feed.empty.title')}
-      body={t('community.feed.empty.body')}
-      action={{
-        label: t('community.feed.empty.action'),
-        disabled: !canTakePart,
-        onPress: () => navigation.navigate('Compose'),
-      }}
-    />
   );
 }

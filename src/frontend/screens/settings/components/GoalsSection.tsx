@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { todaysGoal } from '../../../application/selectors/rewards';
 import { Button, Rows, Section, Text } from '../../../components/common';
 import { ChoiceSheet, Sheet, SheetRow } from '../../../components/sheets';
-import type { Profile } from '../../../domain/profile/profile';
+import { type Profile, UNIT_SYSTEMS } from '../../../domain/profile/profile';
 import { useSend } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
@@ -11,7 +11,7 @@ import { CurrencySetting } from '../../finance/CurrencySetting';
 import { FocusAreaChoice } from '../../onboarding/components/FocusAreaChoice';
 import { DailyGoalSheet } from './DailyGoalSheet';
 
-const UNIT_CHOICES = (['metric', 'imperial'] as const).map((value) => ({
+const UNIT_CHOICES = UNIT_SYSTEMS.map((value) => ({
   value,
   title: t(`settings.goals.${value}.name`),
   detail: t(`settings.goals.${value}.long`),
