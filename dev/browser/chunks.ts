@@ -1,8 +1,12 @@
+const addScript = (src: string): Promise<unknown> =>
+  new Promise((onload) =>
+    document.head.append(Object.assign(document.createElement('script'), { src, onload })),
+  );
+
 async function addEveryChunk(): Promise<void> {
   const paths = (await (await fetch('/chunks.json')).json()) as string[];
-  for (const src of paths.filter((path) => !document.querySelector(`script[src$="${path}"]`))) {
-    document.head.append(Object.assign(document.createElement('script'), { src }));
-  }
+  await Promise.all(paths.filter((path) => !document.querySelector(`script[src$="${path}"]`)).map(addScript));
+  delete document.body.dataset.fetchingCode;
 }
 
 /**
@@ -11,6 +15,7 @@ async function addEveryChunk(): Promise<void> {
  */
 export function fetchChunksAfterStart(): void {
   if (__DEV__) return;
+  document.body.dataset.fetchingCode = '';
   new MutationObserver((_, observer) => {
     if (!document.querySelector('h1')) return;
     observer.disconnect();

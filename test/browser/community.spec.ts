@@ -7,6 +7,7 @@ import {
   checkbox,
   expect,
   goBack,
+  goOffline,
   openApp,
   restartApp,
   setInFront,
@@ -51,7 +52,7 @@ test('acceptance 10: offline shows the kept feed under a banner, and Post is dis
 
   await page.route(`${server.url}/**`, (route) => route.abort());
   await Promise.all([page.waitForEvent('requestfailed'), restartApp(page)]);
-  await context.setOffline(true);
+  await goOffline(page);
   await tab(page, 'Community').click();
   await expect(shown(page, 'You’re offline')).toBeVisible();
   await expect(postBy(page, 'early_riser')).toContainText('Up at six');

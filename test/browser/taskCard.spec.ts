@@ -5,6 +5,7 @@ import {
   expectLevelBar,
   finishOnboarding,
   goBack,
+  goOffline,
   openApp,
   radio,
   restartApp,
@@ -25,8 +26,7 @@ async function openCard(page, title = 'Send the portfolio') {
 
 test('everything typed into a new card is there after a restart, offline', async ({ page, context }) => {
   await openApp(page);
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await goOffline(page);
   await finishOnboarding(page);
   await tab(page, 'Tasks').click();
   await button(page, 'New task').click();

@@ -75,3 +75,9 @@ export async function restartApp(page) {
   await page.reload();
   await page.getByRole('heading', { level: 1 }).waitFor({ timeout: 45_000 });
 }
+
+/** Waits until the preview has all of its code, as a phone does from the start. */
+export async function goOffline(page) {
+  await expect(page.locator('body')).not.toHaveAttribute('data-fetching-code');
+  await page.context().setOffline(true);
+}
