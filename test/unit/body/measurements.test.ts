@@ -81,12 +81,12 @@ describe('the entry form', () => {
   );
 
   test.each([
-    ['metric', { weightKg: '180 lb' }, 'weightKg', 'That doesn’t look like a number.'],
+    ['metric', { weightKg: '180 lb' }, 'weightKg', 'Type a number, with no words or symbols.'],
     ['metric', { weightKg: '935' }, 'weightKg', 'Enter 20 to 500 kg.'],
     ['imperial', { weightKg: '1805' }, 'weightKg', 'Enter 45 to 1102 lb.'],
     ['metric', { weightKg: '80', waistCm: '0' }, 'waistCm', 'Enter 30 to 300 cm.'],
     ['metric', { armCm: '-36' }, 'armCm', 'Enter 10 to 100 cm.'],
-    ['metric', { weightKg: 'heavy' }, 'weightKg', 'That doesn’t look like a number.'],
+    ['metric', { weightKg: 'heavy' }, 'weightKg', 'Type a number, with no words or symbols.'],
     ['metric', { weightKg: ' ' }, 'weightKg', 'Enter at least one value, or add a photo.'],
   ])('refuses %s %j', async (units, typed, field, message) => {
     const phone = await startPhone();

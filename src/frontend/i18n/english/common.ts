@@ -55,7 +55,7 @@ export const commonRefusals = {
   tooLong: '{{count, number}} characters too long. The limit is {{max, number}}.',
   tooLong_one: '1 character too long. The limit is {{max, number}}.',
   outOfRange: 'Enter a number from {{min, number}} to {{max, number}}.',
-  notANumber: 'That doesn’t look like a number.',
+  notANumber: 'Type a number, with no words or symbols.',
   ambiguousNumber: '“{{typed}}” could be thousands or decimals. Type {{whole}}, or use fewer decimals.',
   tooManyDecimals: 'Use at most {{count}} decimals.',
   tooManyDecimals_one: 'Use at most 1 decimal.',
