@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { arrange, radius, space, tone } from '../../theme';
 import { Appear, IconButton, Text } from '../common';
+import { useAimedPress } from '../common/useAimedPress';
 import { SnackInSheet } from '../feedback/Snackbar';
 import { useSheetTurn } from './useSheetTurn';
 
@@ -20,6 +21,7 @@ export interface SheetProps extends PropsWithChildren {
 
 /** A bottom sheet, open while it is mounted. The scrim, Escape and Android's back button close it. */
 export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps): ReactNode {
+  const scrimPress = useAimedPress(title, onClose);
   const insets = useSafeAreaInsets();
   if (!useSheetTurn()) return null;
   const edges = { marginTop: insets.top + space.xl, paddingBottom: insets.bottom + space.lg };
@@ -33,7 +35,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
     >
       <GestureHandlerRootView style={arrange.fill}>
         <Appear by="fade" style={[StyleSheet.absoluteFill, styles.scrim]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={arrange.fill} />
+          <Pressable aria-hidden tabIndex={-1} {...scrimPress} style={arrange.fill} />
         </Appear>
         {/* React Native's own view of this name hears nothing of a keyboard in Android's modal window. */}
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.dock}>
