@@ -1,7 +1,7 @@
 import { type BackupRecords, NO_BACKUP_RECORDS } from '../domain/backup/records';
 import { type BodyRecords, NO_BODY_RECORDS } from '../domain/body/records';
 import type { Day } from '../domain/calendar/day';
-import type { ClockTime } from '../domain/calendar/wallClock';
+import type { ClockTime, WallClock } from '../domain/calendar/wallClock';
 import { type MonthlyRows, NO_MONTHS } from '../domain/common/byMonth';
 import { type CommunityRecords, NO_COMMUNITY_RECORDS } from '../domain/community/records';
 import { type FinanceRecords, NO_FINANCE_RECORDS } from '../domain/finance/records';
@@ -56,6 +56,8 @@ export interface State extends Records {
   today: Day;
   time: ClockTime;
 }
+
+export const wallClockOf = ({ today, time }: State): WallClock => ({ day: today, time });
 
 /** What comes in with every action, so that handlers need no clock and no randomness. */
 export interface Stamp {

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { planAlerts } from '../../../src/frontend/application/effects/alerts/plan';
-import { taskById, wallClockOf } from '../../../src/frontend/application/selectors/tasks';
+import { taskById } from '../../../src/frontend/application/selectors/tasks';
+import { wallClockOf } from '../../../src/frontend/application/state';
 import { tasksDueBy } from '../../../src/frontend/domain/tasks/columns';
 import { dueOn, isOverdue, quickDays, suggestedTime } from '../../../src/frontend/domain/tasks/deadline';
 import { distanceWords } from '../../../src/frontend/screens/tasks/deadlineWords';

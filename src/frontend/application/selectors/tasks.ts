@@ -1,4 +1,3 @@
-import type { WallClock } from '../../domain/calendar/wallClock';
 import { findRow } from '../../domain/common/byMonth';
 import type { Task } from '../../domain/tasks/task';
 import type { State } from '../state';
@@ -7,5 +6,3 @@ export const taskById = (state: State, id: string | null): Task | undefined => {
   if (id === null) return undefined;
   return state.taskDraft?.id === id ? state.taskDraft : findRow(state.tasks, id);
 };
-
-export const wallClockOf = ({ today, time }: State): WallClock => ({ day: today, time });

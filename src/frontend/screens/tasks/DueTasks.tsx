@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, memo, useEffect, useState } from 'react';
-import { wallClockOf } from '../../application/selectors/tasks';
+import { wallClockOf } from '../../application/state';
 import { IconTile, Row, Rows, Section, Text, Tick } from '../../components/common';
 import { tasksDueBy } from '../../domain/tasks/columns';
 import type { Task } from '../../domain/tasks/task';

@@ -2,8 +2,7 @@ import { wallMs } from '../../../domain/calendar/wallClock';
 import { openTasks } from '../../../domain/tasks/columns';
 import { reminderTime } from '../../../domain/tasks/deadline';
 import { t } from '../../../i18n';
-import { wallClockOf } from '../../selectors/tasks';
-import type { State } from '../../state';
+import { type State, wallClockOf } from '../../state';
 import type { Reminder } from './reminder';
 
 export function taskReminders(state: State): Reminder[] {

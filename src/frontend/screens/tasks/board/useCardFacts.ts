@@ -1,4 +1,4 @@
-import { wallClockOf } from '../../../application/selectors/tasks';
+import { wallClockOf } from '../../../application/state';
 import type { IconName } from '../../../components/common';
 import { tickedCount } from '../../../domain/tasks/checklist';
 import type { Task } from '../../../domain/tasks/task';

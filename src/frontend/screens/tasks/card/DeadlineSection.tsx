@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { wallClockOf } from '../../../application/selectors/tasks';
+import { wallClockOf } from '../../../application/state';
 import { Chip, Chips, IconButton, Rows, Section } from '../../../components/common';
 import { DaySheet, SheetRow, TimeSheet } from '../../../components/sheets';
 import { QUICK_DAYS, dueOn, isOverdue, quickDays, suggestedTime } from '../../../domain/tasks/deadline';
