@@ -35,7 +35,7 @@ export const lettering = StyleSheet.create({
 
 export type Lettering = keyof typeof lettering;
 
-const SCALE_LIMITS: Partial<Record<Lettering, number>> = { figure: 1.2, title: 1.5, heading: 1.7 };
+const SCALE_LIMITS: Partial<Record<Lettering, number>> = { figure: 1.2, title: 1.5, button: 1.5, body: 2 };
 
-/** How far text follows the system's font size, which on iOS passes 3.5 times. Large type grows less. */
-export const largestScaleOf = (kind: Lettering): number => SCALE_LIMITS[kind] ?? 2;
+/** How far text follows the system's font size, which on iOS passes 3.5 times. Past this, words break. */
+export const largestScaleOf = (kind: Lettering): number => SCALE_LIMITS[kind] ?? 1.65;

@@ -19,10 +19,10 @@ export function Figures({ figures }: { figures: readonly Figure[] }): ReactNode 
     <View style={styles.row}>
       {figures.map(({ label, value, color }) => (
         <Card key={label} accessible style={[arrange.centre, styles.tile]}>
-          <Text kind={kind} color={color} centred>
+          <Text kind={kind} color={color} centred maxFontSizeMultiplier={1.1}>
             {value}
           </Text>
-          <Text kind="caption" color="muted" centred>
+          <Text kind="caption" color="muted" centred maxFontSizeMultiplier={1.5}>
             {label}
           </Text>
         </Card>

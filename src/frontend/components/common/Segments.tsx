@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useIsNarrow } from '../../hooks/useRoom';
 import { arrange, extent, radius, space, tone } from '../../theme';
 import { Text } from './Text';
@@ -25,10 +25,16 @@ interface SegmentsProps<Value> {
 export function Segments<Value extends string | number>(props: SegmentsProps<Value>): ReactNode {
   const { label, role = 'radio', segments, value, onChange, equalWidths } = props;
   const isNarrow = useIsNarrow();
+  // Large fonts take a second row, except where equal widths are asked for. There they grow less.
+  const wraps = useWindowDimensions().fontScale > 1 && !equalWidths;
   // Where room is short, a long label borrows a little from its neighbours.
   const share = isNarrow ? ({ minWidth: `${90 / segments.length}%` } as const) : arrange.fill;
   return (
-    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, wraps && styles.wrapping]}
+    >
       {segments.map((segment) => {
         const selected = segment.value === value;
         return (
@@ -52,6 +58,7 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
               <Text
                 kind="chip"
                 centred
+                maxFontSizeMultiplier={equalWidths ? 1.25 : 1.5}
                 color={selected ? 'onAccentSoft' : segment.isDropTarget ? 'accent' : 'muted'}
                 style={!isNarrow && styles.roomyWords}
               >
@@ -72,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: tone.card,
   },
+  wrapping: { flexWrap: 'wrap' },
   target: {
     flexGrow: 1,
     flexShrink: 1,

@@ -21,7 +21,7 @@ export function Header({ title, leading, trailing, large }: HeaderProps): ReactN
         aria-level={1}
         kind={large ? 'title' : 'heading'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={large ? 1.2 : 1.4}
         style={[arrange.fill, large && styles.large]}
       >
         {title}

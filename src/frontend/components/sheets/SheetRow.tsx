@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { Row, type RowProps } from '../common';
 
 interface SheetRowProps extends Omit<RowProps, 'onPress'> {
@@ -9,15 +8,9 @@ interface SheetRowProps extends Omit<RowProps, 'onPress'> {
 /** A row that opens a sheet of its own. */
 export function SheetRow({ sheet, ...row }: SheetRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-
-  function open(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
-      <Row {...row} onPress={open} />
+      <Row {...row} onPress={() => setIsOpen(true)} />
       {isOpen && sheet(() => setIsOpen(false))}
     </>
   );

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Divider, HeroCard, Text } from '../../../components/common';
 import type { Money } from '../../../domain/money/money';
-import { extent, lettering, space } from '../../../theme';
+import { extent, largestScaleOf, lettering, space } from '../../../theme';
 import { useMoney } from '../useBooks';
 
 /** A digit's width as a share of the font size. */
@@ -21,7 +21,8 @@ export function MoneyHero({ caption, amount, whenNegative, children }: MoneyHero
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, extent.column) - 4 * space.gutter;
   const fullSize = StyleSheet.flatten(lettering.figure).fontSize;
-  const fontSize = Math.min(fullSize, room / (text.length * DIGIT_WIDTH * fontScale));
+  const scale = Math.min(fontScale, largestScaleOf('figure'));
+  const fontSize = Math.min(fullSize, room / (text.length * DIGIT_WIDTH * scale));
   return (
     <HeroCard>
       <View accessible role="heading" aria-level={2} aria-label={`${caption}, ${text}`} style={styles.top}>

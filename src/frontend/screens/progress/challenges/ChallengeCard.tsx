@@ -32,7 +32,7 @@ export function ChallengeCard(): ReactNode {
         {count >= target && <Medal icon="trophy" size={44} />}
       </View>
       <View style={[arrange.spread, styles.figures]}>
-        <Text kind="figure" maxFontSizeMultiplier={1.2}>
+        <Text kind="figure">
           {formats.number(count)}
           <Text kind="strong" color="onHero" style={styles.outOf}>
             {challengeWords('outOf', challenge, formats)}

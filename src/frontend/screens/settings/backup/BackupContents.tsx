@@ -24,11 +24,11 @@ function CountLine({ name, inFile, onPhone }: CountLineProps): ReactNode {
         {name}
       </Text>
       {onPhone && (
-        <Text kind="caption" color="muted" tabular style={styles.count}>
+        <Text kind="caption" color="muted" tabular maxFontSizeMultiplier={1.25} style={styles.count}>
           {onPhone}
         </Text>
       )}
-      <Text kind="chip" tabular style={styles.count}>
+      <Text kind="chip" tabular maxFontSizeMultiplier={1.25} style={styles.count}>
         {inFile}
       </Text>
     </View>
