@@ -2,7 +2,7 @@ import type { ReactionKind } from '../src/contract/kinds';
 import type { Registration } from '../src/contract/schemas/auth';
 import type { PostDraft } from '../src/contract/schemas/posts';
 
-export interface TestLogin extends Registration {
+interface TestLogin extends Registration {
   moderator: boolean;
 }
 

@@ -4,7 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
-import { createPhotoServices } from '../../src/frontend/services/device/photos';
+import { devicePhotos as photos } from '../../src/frontend/services/device/photos';
 import { launchApp, press, relaunchApp, settle, typeInto } from './launch';
 
 jest.mock('expo-keep-awake', () => ({
@@ -22,7 +22,6 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
-const { photos } = createPhotoServices();
 const ENCODED = Uint8Array.of(7, 8, 9);
 const resize = jest.fn();
 

@@ -16,7 +16,7 @@ export const BILLS = [
   { id: 'insurance', name: 'Car insurance', amount: 11_000, dueDay: 22 },
 ];
 
-export interface Outlay {
+interface Outlay {
   name: string;
   monthly: number;
   /** Its share of all purchases. */

@@ -12,7 +12,7 @@ import {
   changeInUnit,
   fieldText,
   inUnit,
-  readAmount,
+  readQuantity,
   steppedText,
 } from '../../../src/frontend/domain/body/units';
 import { explain } from '../../../src/frontend/i18n/explain';
@@ -44,7 +44,7 @@ describe('units', () => {
     fc.assert(
       fc.property(fc.nat(29_000), units, fc.constantFrom(ENGLISH, GERMAN), (hundredths, unit, marks) => {
         const text = fieldText(hundredths / 100, marks);
-        const stored = readAmount(text, { field: 'any', unit, range: BODY_RANGES.loadKg }, marks);
+        const stored = readQuantity(text, { field: 'any', unit, range: BODY_RANGES.loadKg }, marks);
         expect(fieldText(inUnit(stored, unit), marks)).toBe(text);
       }),
     );

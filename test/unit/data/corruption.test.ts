@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { planAlerts } from '../../../src/frontend/application/effects/alerts/plan';
 import { levelOf, thisWeeksChallenge } from '../../../src/frontend/application/selectors/rewards';
+import { countRows } from '../../../src/frontend/domain/common/byMonth';
 import { safeToSpend } from '../../../src/frontend/domain/finance/safeToSpend';
 import { focusEver } from '../../../src/frontend/domain/focus/statistics';
 import { standingOn } from '../../../src/frontend/domain/habits/standing';
-import { columnPage, taskCount } from '../../../src/frontend/domain/tasks/columns';
+import { columnPage } from '../../../src/frontend/domain/tasks/columns';
 import { COLUMNS } from '../../../src/frontend/domain/tasks/task';
 import { explain } from '../../../src/frontend/i18n/explain';
 import { FIXTURE_TIME, edited, fixture } from './fixture';
@@ -51,7 +52,7 @@ function corruptBytes({ pick, between }, original) {
 function expectSoundFigures({ state, clock }) {
   const { habits, habitLogs, tasks, today } = state;
   const cards = COLUMNS.flatMap((column) => columnPage(tasks, column).cards);
-  expect(new Set(cards.map(({ id }) => id)).size).toBe(taskCount(tasks));
+  expect(new Set(cards.map(({ id }) => id)).size).toBe(countRows(tasks));
   const figures = [
     levelOf(state),
     thisWeeksChallenge(state),

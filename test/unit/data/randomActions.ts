@@ -2,7 +2,7 @@ import { WEEKDAYS, addDays } from '../../../src/frontend/domain/calendar/day';
 import { monthOf } from '../../../src/frontend/domain/calendar/month';
 import { allRows } from '../../../src/frontend/domain/common/byMonth';
 
-export const marks = { decimal: '.', group: ',', signs: [] };
+const marks = { decimal: '.', group: ',', signs: [] };
 
 const NAMES = [
   'Read',

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { taskById } from '../../../src/frontend/application/selectors/tasks';
-import { taskCount } from '../../../src/frontend/domain/tasks/columns';
+import { countRows } from '../../../src/frontend/domain/common/byMonth';
 import { webLinksIn } from '../../../src/frontend/domain/text/webLinks';
 import { startPhone } from '../../support/phone';
 
@@ -35,7 +35,7 @@ describe('a new card', () => {
     const { phone, act } = await openCard();
     act('task/typeTitle', { text: '   ', original: '' });
     act('task/leave');
-    expect([phone.state.taskDraft, taskCount(phone.state.tasks)]).toEqual([null, 0]);
+    expect([phone.state.taskDraft, countRows(phone.state.tasks)]).toEqual([null, 0]);
   });
 
   test('with notes but no title is a draft that the next plus reopens, even after a restart', async () => {
@@ -46,15 +46,15 @@ describe('a new card', () => {
     await phone.restart();
     phone.act('task/begin');
     expect(phone.state.taskDraft).toMatchObject({ id, notes: 'Ask about the boiler' });
-    expect(taskCount(phone.state.tasks)).toBe(0);
+    expect(countRows(phone.state.tasks)).toBe(0);
   });
 
   test('leaves the board again when its first title is erased', async () => {
     const { phone, act } = await openCard();
     act('task/typeTitle', { text: 'B', original: '' });
-    expect(taskCount(phone.state.tasks)).toBe(1);
+    expect(countRows(phone.state.tasks)).toBe(1);
     act('task/typeTitle', { text: '', original: '' });
-    expect(taskCount(phone.state.tasks)).toBe(0);
+    expect(countRows(phone.state.tasks)).toBe(0);
   });
 });
 

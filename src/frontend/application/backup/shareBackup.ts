@@ -2,7 +2,7 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { PHOTOS_IN_ZIP, RECORDS_IN_ZIP } from '../../domain/backup/format';
 import type { BackupKind } from '../../domain/backup/records';
 import type { Services } from '../../services/types';
-import type { AppendBytes } from '../../services/types/backup';
+import type { AppendBytes } from '../../services/types/files';
 import type { State } from '../state';
 import { photoNamesIn } from './photos';
 import { type Report, stretch } from './progress';

@@ -3,7 +3,7 @@ import { sumOf } from '../../domain/common/lists';
 import { respectOf } from '../../domain/progress/respect';
 import { totalXp } from '../../domain/xp/ledger';
 import { levelAt } from '../../domain/xp/level';
-import type { AppendBytes } from '../../services/types/backup';
+import type { AppendBytes } from '../../services/types/files';
 import type { State } from '../state';
 import { ENTITIES } from './entities';
 import type { Report } from './progress';

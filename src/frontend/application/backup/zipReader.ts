@@ -1,6 +1,6 @@
 import { ZipPassThrough, inflateSync, strFromU8 } from 'fflate';
 import { BackupFault, requireWithin } from '../../domain/backup/fault';
-import type { ChosenFile } from '../../services/types/backup';
+import type { ChosenFile } from '../../services/types/files';
 
 // fflate reads a zip either whole, which photos can make larger than memory, or by scanning for four-byte
 // marks, which a few hundred photos are likely to hold by chance. Neither way checks a checksum.
@@ -8,7 +8,7 @@ import type { ChosenFile } from '../../services/types/backup';
 
 export type ByteSource = Pick<ChosenFile, 'size' | 'readAt'>;
 
-export interface ZipEntry {
+interface ZipEntry {
   /** Without its folders: a zip that was unpacked and packed again often gains one. */
   name: string;
   isDeflated: boolean;

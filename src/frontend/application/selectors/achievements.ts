@@ -1,7 +1,7 @@
 import { ACHIEVEMENTS, ACHIEVEMENT_GROUPS, type Achievement, rulesOf } from '../../domain/progress/catalogue';
 import type { State } from '../state';
 
-export interface AchievementStanding {
+interface AchievementStanding {
   unlockedAt: number | null;
   /** An unlocked one stays at its target, whatever has been undone since. */
   count: number;

@@ -4,7 +4,7 @@ import { Legend } from '../common/Legend';
 import { type AxisTick, widestOf } from './axis';
 import { ChartCard, type ChartProps } from './ChartCard';
 
-export interface BarGroup {
+interface BarGroup {
   /** Short, for the axis. */
   tick: string;
   /** In full, for the readout. */

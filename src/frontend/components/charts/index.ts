@@ -1,2 +1,2 @@
-export { BarChart, type BarGroup } from './BarChart';
+export { BarChart } from './BarChart';
 export { LineChart } from './LineChart';

@@ -1,6 +1,6 @@
 import { type FC, type ReactNode, useEffect, useState } from 'react';
 
-export interface OnDemand<Module> {
+interface OnDemand<Module> {
   preload(): Promise<Module>;
   /** Undefined until the module is in. */
   useModule(): Module | undefined;

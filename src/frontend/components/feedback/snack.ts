@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { t } from '../../i18n';
 import { type WordedOutcome, explain } from '../../i18n/explain';
 
-export interface Snack {
+interface Snack {
   text: string;
   action?: { label: string; onPress: () => void };
 }

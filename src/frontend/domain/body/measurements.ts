@@ -4,7 +4,7 @@ import { type MonthlyRows, shardsOf } from '../common/byMonth';
 import { memoByIdentity } from '../common/memo';
 import { METRICS, type Measurement, type Metric } from './records';
 
-export type Measurements = MonthlyRows<Measurement>;
+type Measurements = MonthlyRows<Measurement>;
 
 export interface Reading {
   day: Day;

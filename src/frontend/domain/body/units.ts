@@ -42,7 +42,7 @@ interface AmountField {
 }
 
 /** Reads a weight or a length into kilograms or centimetres. Only the field's own unit may follow it. */
-export function readAmount(
+export function readQuantity(
   text: string,
   { field, unit, range }: AmountField,
   marks: NumberMarks,

@@ -16,7 +16,7 @@ export interface EnvelopeStanding {
   remaining: Money;
 }
 
-export interface Assignment {
+interface Assignment {
   income: Money;
   /** The income is the plan's, and has not all arrived. */
   isExpected: boolean;

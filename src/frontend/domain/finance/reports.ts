@@ -7,14 +7,14 @@ import { nameKey } from './lookup';
 import type { Books, Transaction } from './records';
 import { postedIn } from './totals';
 
-export interface MonthSummary {
+interface MonthSummary {
   income: Money;
   expense: Money;
   /** Moved to goals, less what was withdrawn. */
   toGoals: Money;
 }
 
-export interface CategorySpending {
+interface CategorySpending {
   /** Empty for expenses that have none. */
   name: string;
   amount: Money;

@@ -15,7 +15,7 @@ export interface EnvelopeReserve extends EnvelopeStanding {
   unspent: Money;
 }
 
-export interface SafeToSpend {
+interface SafeToSpend {
   amount: Money;
   /** The next payday, or the month's last day. */
   until: Day;

@@ -3,7 +3,7 @@ import { memoLatest } from '../common/memo';
 import { type FocusTotal, totalOf } from './statistics';
 import type { FocusSession } from './timer';
 
-export interface TaskFocus extends FocusTotal {
+interface TaskFocus extends FocusTotal {
   /** Newest first. */
   sessions: readonly FocusSession[];
 }

@@ -39,7 +39,7 @@ export const startOf = (habit: Habit): Day => habit.schedules[0].from;
 
 export const latestSchedule = ({ schedules }: Habit): Schedule => schedules.at(-1) ?? schedules[0];
 
-export const scheduleOn = ({ schedules }: Habit, day: Day): Schedule | undefined =>
+const scheduleOn = ({ schedules }: Habit, day: Day): Schedule | undefined =>
   schedules.findLast(({ from }) => from <= day);
 
 export function isScheduledOn(habit: Habit, day: Day): boolean {

@@ -31,7 +31,7 @@ export const strengthOver = (
     .filter((day) => day >= startOf(habit))
     .map((day) => ({ day, strength: standingOn(habit, logs, day, today).strength }));
 
-export interface WeekTally {
+interface WeekTally {
   monday: Day;
   /** Scheduled days so far. Today is one of them once it is ticked. */
   due: number;

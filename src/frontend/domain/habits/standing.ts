@@ -4,14 +4,14 @@ import { memoByIdentity } from '../common/memo';
 import { type Habit, startOf } from './habit';
 import { type DayBits, type HabitLogs, bitOf, ticksIn } from './logs';
 
-export interface Standing {
+interface Standing {
   streak: number;
   best: number;
   /** From 0 to 1, unrounded. */
   strength: number;
 }
 
-export const NO_STANDING: Standing = { streak: 0, best: 0, strength: 0 };
+const NO_STANDING: Standing = { streak: 0, best: 0, strength: 0 };
 
 interface MonthShape {
   length: number;

@@ -1,6 +1,6 @@
 import { data } from 'currency-codes';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
   /** ISO 4217 minor units: 2 for USD, 0 for JPY, 3 for KWD. */

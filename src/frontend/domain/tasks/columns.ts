@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/day';
-import { findRow, shardsOf, sumOverMonths } from '../common/byMonth';
+import { findRow, shardsOf } from '../common/byMonth';
 import { memoByIdentity } from '../common/memo';
 import { matcherFor, searchable } from '../text/typedText';
 import { deadlineOrder } from './deadline';
@@ -26,7 +26,7 @@ const searchText = memoByIdentity(({ title, notes, checklist }: Task) =>
   searchable([title, notes, ...checklist.map(({ text }) => text)].join(' ')),
 );
 
-export interface ColumnPage {
+interface ColumnPage {
   cards: readonly Task[];
   /** How many cards pass the filter, shown or not. */
   total: number;
@@ -51,8 +51,6 @@ export function columnPage(tasks: Tasks, column: Column, filter = NO_FILTER, lim
   }
   return { cards: cards.sort(byPosition), total };
 }
-
-export const taskCount = (tasks: Tasks): number => sumOverMonths(tasks, (rows) => rows.length);
 
 const openIn = memoByIdentity((rows: readonly Task[]) => rows.filter(({ column }) => column !== 'done'));
 

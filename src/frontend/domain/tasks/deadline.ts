@@ -10,7 +10,7 @@ import {
 import type { Deadline, ReminderLead, Task } from './task';
 
 export const QUICK_DAYS = ['today', 'tomorrow', 'weekend', 'nextWeek'] as const;
-export type QuickDay = (typeof QUICK_DAYS)[number];
+type QuickDay = (typeof QUICK_DAYS)[number];
 
 export const quickDays = (today: Day): Record<QuickDay, Day> => ({
   today,
@@ -38,7 +38,7 @@ const hasPassed = ({ day, time }: Deadline, now: WallClock): boolean =>
 export const isOverdue = ({ deadline, column }: Pick<Task, 'deadline' | 'column'>, now: WallClock): boolean =>
   column !== 'done' && deadline !== null && hasPassed(deadline, now);
 
-export interface DeadlineDistance {
+interface DeadlineDistance {
   passed: boolean;
   unit: 'minute' | 'hour' | 'day';
   count: number;

@@ -1,6 +1,6 @@
 import { find } from 'linkifyjs';
 
-export interface WebLink {
+interface WebLink {
   address: string;
   /** Without the scheme, `www.` and a closing slash. */
   shown: string;

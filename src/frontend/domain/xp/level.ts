@@ -7,7 +7,7 @@ export interface LevelProgress {
 }
 
 /** Each level costs 100 XP more than the last, so level 3 starts at 100 + 200. */
-export const levelStart = (level: number): number => 50 * level * (level - 1);
+const levelStart = (level: number): number => 50 * level * (level - 1);
 
 export function levelAt(totalXp: number): LevelProgress {
   const xp = Math.max(0, totalXp);

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import type { About } from '../types/backup';
+import type { About } from '../types/system';
 
 export const readAbout = (): About => ({
   version: Constants.expoConfig?.version ?? '',

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { ChosenFile, FileExchange } from '../types/backup';
+import type { ChosenFile, FileExchange } from '../types/files';
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 const pickerFolder = (): Directory => new Directory(Paths.cache, 'DocumentPicker');

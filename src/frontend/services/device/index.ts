@@ -1,21 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../types';
+import { readAbout } from './about';
 import { createDeviceAlerts } from './alerts';
-import { createBackupServices } from './backup';
 import { createCommunityServices } from './community';
 import { deviceDisplay } from './display';
+import { deviceFiles } from './files';
 import { vibrate } from './haptics';
-import { createPhotoServices } from './photos';
+import { devicePhotos } from './photos';
 import { createJournalledRepository } from './storage/journalledRepository';
 import { createSystemServices } from './system';
+import { createSystemPages } from './systemPages';
 
 export const createDeviceServices = (): Services => ({
   ...createSystemServices(),
   repository: createJournalledRepository(AsyncStorage),
+  photos: devicePhotos,
+  files: deviceFiles,
   alerts: createDeviceAlerts(),
   display: deviceDisplay,
+  systemPages: createSystemPages(),
+  about: readAbout(),
   vibrate,
-  ...createPhotoServices(),
   ...createCommunityServices(),
-  ...createBackupServices(),
 });

@@ -6,7 +6,7 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { isPhotoName } from '../../domain/body/photoName';
-import type { PhotoServices, PhotoStore } from '../types/photos';
+import type { PhotoStore } from '../types/photos';
 import { choosePicture, shrinkToJpeg } from './photoPicking';
 
 // Android's picker hands over the one chosen picture, and has no permission to give or deny.
@@ -29,7 +29,7 @@ function clearFromCache(uri: string): void {
   if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 }
 
-const photos: PhotoStore = {
+export const devicePhotos: PhotoStore = {
   isDenied: async () =>
     HAS_PERMISSION && (await getMediaLibraryPermissionsAsync()).status === PermissionStatus.DENIED,
   async pick() {
@@ -55,5 +55,3 @@ const photos: PhotoStore = {
   },
   remove: async (name) => storedFile(name)?.delete(),
 };
-
-export const createPhotoServices = (): PhotoServices => ({ photos });

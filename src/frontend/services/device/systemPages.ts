@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { ActivityAction, type IntentLauncherParams, startActivityAsync } from 'expo-intent-launcher';
 import { Linking, Platform } from 'react-native';
-import type { SystemPages } from '../types/backup';
+import type { SystemPages } from '../types/system';
 
 const ANDROID_12 = 31;
 

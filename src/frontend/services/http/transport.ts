@@ -2,9 +2,9 @@ import type { AxiosInstance, AxiosRequestConfig, AxiosResponse, Method } from 'a
 import type { FailureBody } from '../../../contract/failures';
 import { type TokenVault, TurnedDown } from '../types/community';
 
-export const DEADLINE_MS = 10_000;
+const DEADLINE_MS = 10_000;
 
-export type Transport = <Reply>(
+type Transport = <Reply>(
   method: Method,
   route: string,
   parts?: Pick<AxiosRequestConfig, 'data' | 'params'>,

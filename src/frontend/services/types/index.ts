@@ -1,19 +1,23 @@
 import type { Alerts } from './alerts';
-import type { BackupServices } from './backup';
 import type { CommunityServices } from './community';
-import type { PhotoServices } from './photos';
+import type { FileExchange } from './files';
+import type { PhotoStore } from './photos';
 import type { Repository } from './repository';
-import type { Clock, Display, Haptic, Lifecycle, Region } from './system';
+import type { About, Clock, Display, Haptic, Lifecycle, Region, SystemPages } from './system';
 
 /** Everything the app needs from outside. An entry point builds it and hands it to `App`. */
-export interface Services extends PhotoServices, CommunityServices, BackupServices {
+export interface Services extends CommunityServices {
   repository: Repository;
+  photos: PhotoStore;
+  files: FileExchange;
   clock: Clock;
   newId(): string;
   lifecycle: Lifecycle;
   region: Region;
   alerts: Alerts;
   display: Display;
+  systemPages: SystemPages;
+  about: About;
   vibrate(haptic: Haptic): void;
   openLink(address: string): Promise<void>;
 }

@@ -21,7 +21,3 @@ export interface PhotoStore {
   /** Does nothing when the file is missing. */
   remove(name: string): Promise<void>;
 }
-
-export interface PhotoServices {
-  photos: PhotoStore;
-}

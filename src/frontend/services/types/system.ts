@@ -33,3 +33,15 @@ export interface Display {
   /** Tells the platform that a drag owns the finger until the returned function is called. */
   claimTouch(): () => void;
 }
+
+export interface SystemPages {
+  openNotifications(): Promise<void>;
+  /** Absent where alerts are on time without it. */
+  openExactAlarms?: () => Promise<void>;
+}
+
+export interface About {
+  version: string;
+  /** The operator's e-mail or web address. */
+  contact: string | null;
+}

@@ -1,5 +1,5 @@
 import { BODY_RANGES, METRICS, type Measurement, type Metric } from '../../../domain/body/records';
-import { type AmountRefusal, readAmount, unitOf } from '../../../domain/body/units';
+import { type AmountRefusal, readQuantity, unitOf } from '../../../domain/body/units';
 import type { Day } from '../../../domain/calendar/day';
 import { findRow, putRow, removeRows } from '../../../domain/common/byMonth';
 import { type Refusal, isRefusal, refuse } from '../../../domain/common/refusal';
@@ -38,7 +38,7 @@ function saveMeasurement(
     const text = typed[field]?.trim();
     if (text === undefined) continue;
     const unit = unitOf(field, state.profile.units);
-    const value = text === '' ? null : readAmount(text, { field, unit, range: BODY_RANGES[field] }, marks);
+    const value = text === '' ? null : readQuantity(text, { field, unit, range: BODY_RANGES[field] }, marks);
     if (isRefusal(value)) return value;
     entry[field] = value;
   }

@@ -4,7 +4,7 @@ import { t } from '../../../i18n';
 import type { Formats } from '../../../i18n/formats';
 import type { Tone } from '../../../theme';
 
-export interface StatFact {
+interface StatFact {
   icon: IconName;
   color: Tone;
   count: number;

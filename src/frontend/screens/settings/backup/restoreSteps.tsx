@@ -5,7 +5,7 @@ import { announce } from '../../../components/feedback/snack';
 import { isRefusal } from '../../../domain/common/refusal';
 import { t } from '../../../i18n';
 import { explain } from '../../../i18n/explain';
-import type { ChosenFile } from '../../../services/types/backup';
+import type { ChosenFile } from '../../../services/types/files';
 import { BackupContents } from './BackupContents';
 import { Cancelled, type ShowStep, showProgress } from './job';
 

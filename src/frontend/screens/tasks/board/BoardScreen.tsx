@@ -3,7 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { BlankSlate } from '../../../components/common';
 import { Body, PlusButton } from '../../../components/layout';
-import { NO_FILTER, taskCount } from '../../../domain/tasks/columns';
+import { countRows } from '../../../domain/common/byMonth';
+import { NO_FILTER } from '../../../domain/tasks/columns';
 import type { Column } from '../../../domain/tasks/task';
 import { XP_FOR } from '../../../domain/xp/ledger';
 import { useSend } from '../../../hooks/useRuntime';
@@ -20,7 +21,7 @@ export function BoardScreen(): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
   const { width } = useWindowDimensions();
-  const hasTasks = useSelect(({ tasks }) => taskCount(tasks) > 0);
+  const hasTasks = useSelect(({ tasks }) => countRows(tasks) > 0);
   const [filter, setFilter] = useState(NO_FILTER);
   const [column, setColumn] = useState<Column>('todo');
   const geometry = boardGeometry(width);

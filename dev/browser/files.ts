@@ -1,6 +1,4 @@
-import { readAbout } from '../../src/frontend/services/device/about';
-import type { BackupServices, ChosenFile, FileExchange } from '../../src/frontend/services/types/backup';
-import { address } from './address';
+import type { ChosenFile, FileExchange } from '../../src/frontend/services/types/files';
 
 const readable = (file: File): ChosenFile => ({
   size: file.size,
@@ -9,7 +7,7 @@ const readable = (file: File): ChosenFile => ({
 });
 
 /** A download in place of the share sheet, and the browser's own file dialog. */
-function createBrowserFiles(): FileExchange {
+export function createBrowserFiles(): FileExchange {
   let href = '';
   return {
     async share({ name, mimeType }, fill) {
@@ -26,25 +24,5 @@ function createBrowserFiles(): FileExchange {
         input.click();
       }),
     clearCopies: async () => URL.revokeObjectURL(href),
-  };
-}
-
-/** In place of a system page: reloads without that entry in `?deny=`. */
-async function allow(permission: string): Promise<void> {
-  const query = new URLSearchParams(location.search);
-  query.set('deny', address.denied.filter((denied) => denied !== permission).join());
-  query.delete('reset');
-  location.search = query.toString();
-}
-
-export function createBrowserBackupServices(): BackupServices {
-  const { version, contact } = readAbout();
-  return {
-    files: createBrowserFiles(),
-    systemPages: {
-      openNotifications: () => allow('notifications'),
-      openExactAlarms: address.denied.includes('alarms') ? () => allow('alarms') : undefined,
-    },
-    about: { version, contact: contact ?? 'support@hardwon.example' },
   };
 }

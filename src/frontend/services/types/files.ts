@@ -23,21 +23,3 @@ export interface FileExchange {
   /** Removes the working copies of everything shared or chosen. */
   clearCopies(): Promise<void>;
 }
-
-export interface SystemPages {
-  openNotifications(): Promise<void>;
-  /** Absent where alerts are on time without it. */
-  openExactAlarms?: () => Promise<void>;
-}
-
-export interface About {
-  version: string;
-  /** The operator's e-mail or web address. */
-  contact: string | null;
-}
-
-export interface BackupServices {
-  files: FileExchange;
-  systemPages: SystemPages;
-  about: About;
-}
