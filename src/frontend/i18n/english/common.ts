@@ -18,7 +18,7 @@ export const common = {
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   weekOf: 'Week of {{date}}',
-  partOf: '{{part}} of {{whole}}',
+  partOf: '{{part, number}} of {{whole, number}}',
   xp: '{{xp}} XP',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',

@@ -5,10 +5,9 @@ import { Section, Text, Touchable, cardLook } from '../../../components/common';
 import type { Achievement } from '../../../domain/progress/catalogue';
 import { useRoomForText } from '../../../hooks/useRoom';
 import { useSelect } from '../../../hooks/useSelect';
-import { useFormats } from '../../../i18n/useFormats';
+import { t } from '../../../i18n';
 import { extent, space, tone } from '../../../theme';
 import { Medal } from '../components/Medal';
-import { partOf } from '../words';
 import { type OpenAchievement, useAchievement } from './useAchievement';
 
 function MedalTile({
@@ -52,7 +51,6 @@ interface MedalGridProps {
 }
 
 export function MedalGrid({ title, achievements, highlights, onOpen }: MedalGridProps): ReactNode {
-  const formats = useFormats();
   const room = useRoomForText();
   const unlocked = useSelect((state) => unlockedCount(state, achievements));
   const fit = room < extent.narrow ? 2 : room < extent.column ? 3 : 6;
@@ -60,7 +58,7 @@ export function MedalGrid({ title, achievements, highlights, onOpen }: MedalGrid
   // Rounded down, so that a row of thirds can never add up to more than the row.
   const width = `${Math.floor(1e4 / columns) / 100}%` as const;
   return (
-    <Section title={title} aside={partOf(unlocked, achievements.length, formats)}>
+    <Section title={title} aside={t('common.partOf', { part: unlocked, whole: achievements.length })}>
       <View style={styles.grid}>
         {(highlights?.slice(0, columns) ?? achievements).map((achievement) => (
           <View key={achievement.code} style={[styles.slot, { width }]}>

@@ -4,7 +4,6 @@ import { useServices } from '../../../hooks/useRuntime';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
-import { partOf } from '../words';
 
 export type OpenAchievement = (achievement: Achievement) => void;
 
@@ -27,7 +26,7 @@ export function useAchievement(achievement: Achievement): AchievementView {
   const { code, target } = achievement;
   const { count, unlockedAt } = useSelect((state) => achievementStanding(state, achievement));
   const day = unlockedAt === null ? null : clock.wallClockAt(unlockedAt).day;
-  const progress = partOf(count, target, formats);
+  const progress = t('common.partOf', { part: count, whole: target });
   return {
     name: t(`achievements.${code}.name`),
     about: t(`achievements.${code}.about`),

@@ -9,7 +9,7 @@ import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange } from '../../../theme';
 import { Medal } from '../components/Medal';
-import { challengeWords } from '../words';
+import { challengeWords } from '../challengeWords';
 import { WeekDays } from './WeekDays';
 
 export function ChallengeCard(): ReactNode {
@@ -26,7 +26,7 @@ export function ChallengeCard(): ReactNode {
             {`${t('progress.challenge.title')} · ${t('progress.challenge.daysLeft', { count: daysLeftInWeek(today) })}`}
           </Text>
           <Text role="heading" aria-level={2} kind="heading">
-            {challengeWords('aim', challenge, formats)}
+            {challengeWords('aim', challenge)}
           </Text>
         </View>
         {count >= target && <Medal icon="trophy" size={44} />}
@@ -35,7 +35,7 @@ export function ChallengeCard(): ReactNode {
         <Text kind="figure">
           {formats.number(count)}
           <Text kind="strong" color="onHero" style={styles.outOf}>
-            {challengeWords('outOf', challenge, formats)}
+            {challengeWords('outOf', challenge)}
           </Text>
         </Text>
         <Text kind="heading" color="gold">

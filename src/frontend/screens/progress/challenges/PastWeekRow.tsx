@@ -8,7 +8,7 @@ import { useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { Medal } from '../components/Medal';
-import { challengeWords, partOf } from '../words';
+import { challengeWords } from '../challengeWords';
 
 const ICONS: Record<ChallengeType, IconName> = {
   habitDays: 'flame',
@@ -25,7 +25,7 @@ export function PastWeekRow({ challenge }: { challenge: Challenge }): ReactNode 
   return (
     <Row
       leading={<Medal icon={ICONS[type]} size={38} share={result / target} />}
-      title={challengeWords('aim', challenge, formats)}
+      title={challengeWords('aim', challenge)}
       detail={t('progress.challenge.week', {
         first: formats.date(weekStart),
         last: formats.date(sundayOf(weekStart), today),
@@ -36,7 +36,7 @@ export function PastWeekRow({ challenge }: { challenge: Challenge }): ReactNode 
             {t(won ? 'progress.challenge.won' : 'progress.challenge.missed')}
           </Text>
           <Text kind="caption" color="muted">
-            {partOf(result, target, formats)}
+            {t('common.partOf', { part: result, whole: target })}
           </Text>
         </View>
       }

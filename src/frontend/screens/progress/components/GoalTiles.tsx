@@ -8,7 +8,7 @@ import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, space } from '../../../theme';
-import { challengeWords } from '../words';
+import { challengeWords } from '../challengeWords';
 import { TapArea } from './TapArea';
 
 interface GoalTileProps {
@@ -55,7 +55,6 @@ function DailyGoalTile(): ReactNode {
 }
 
 function ChallengeTile(): ReactNode {
-  const formats = useFormats();
   const isNarrow = useIsNarrow();
   const challenge = useSelect(thisWeeksChallenge);
   if (!challenge) return null;
@@ -65,7 +64,7 @@ function ChallengeTile(): ReactNode {
       caption={isNarrow ? t('progress.challenge.short') : undefined}
       value={challenge.count}
       max={challenge.target}
-      outOf={challengeWords('outOf', challenge, formats)}
+      outOf={challengeWords('outOf', challenge)}
       opens="Achievements"
     />
   );

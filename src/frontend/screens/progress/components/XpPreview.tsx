@@ -11,7 +11,6 @@ import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, space } from '../../../theme';
-import { partOf } from '../words';
 import { Medal } from './Medal';
 
 interface XpCardProps extends PropsWithChildren {
@@ -80,7 +79,7 @@ export function XpPreview({ taskId }: { taskId: string }): ReactNode {
   const caption = challengeStep
     ? t('progress.preview.challenge', {
         goal: goalWords,
-        step: partOf(challengeStep.count, challengeStep.target, formats),
+        step: t('common.partOf', { part: challengeStep.count, whole: challengeStep.target }),
       })
     : goalWords;
   const badge =

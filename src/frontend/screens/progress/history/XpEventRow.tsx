@@ -11,10 +11,9 @@ import type { XpEvent } from '../../../domain/xp/ledger';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
-import type { Formats } from '../../../i18n/formats';
 import { useFormats } from '../../../i18n/useFormats';
 import { Medal } from '../components/Medal';
-import { challengeWords } from '../words';
+import { challengeWords } from '../challengeWords';
 import { SOURCE_ICONS } from './sourceIcons';
 
 interface Earner {
@@ -22,7 +21,7 @@ interface Earner {
   icon?: IconName;
 }
 
-function earnerOf(state: State, { sourceType, sourceId, date }: XpEvent, formats: Formats): Earner {
+function earnerOf(state: State, { sourceType, sourceId, date }: XpEvent): Earner {
   switch (sourceType) {
     case 'habit':
       return findById(state.habits, sourceId) ?? { name: t('progress.history.deletedHabit') };
@@ -34,7 +33,7 @@ function earnerOf(state: State, { sourceType, sourceId, date }: XpEvent, formats
     }
     case 'challenge': {
       const challenge = challengeOn(state.challenges, date);
-      return { name: challenge && challengeWords('aim', challenge, formats) };
+      return { name: challenge && challengeWords('aim', challenge) };
     }
     case 'achievement': {
       const achievement = achievementByCode(sourceId);
@@ -48,7 +47,7 @@ export function XpEventRow({ event }: { event: XpEvent }): ReactNode {
   const formats = useFormats();
   const today = useToday();
   const { sourceType, xp, date, createdAt } = event;
-  const earner = useSelect((state) => earnerOf(state, event, formats));
+  const earner = useSelect((state) => earnerOf(state, event));
   const icon = earner.icon ?? SOURCE_ICONS[sourceType];
   const kind = t(xp < 0 ? 'progress.history.reopened' : `progress.history.source.${sourceType}`);
   const { day, time } = clock.wallClockAt(createdAt);

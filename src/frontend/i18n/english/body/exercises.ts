@@ -1,0 +1,75 @@
+export const muscles = {
+  chest: 'Chest',
+  back: 'Back',
+  shoulders: 'Shoulders',
+  biceps: 'Biceps',
+  triceps: 'Triceps',
+  forearms: 'Forearms',
+  core: 'Core',
+  glutes: 'Glutes',
+  quads: 'Quads',
+  hamstrings: 'Hamstrings',
+  calves: 'Calves',
+  fullBody: 'Full body',
+} as const;
+
+/** Other words that a search finds each group by. */
+export const muscleAliases = {
+  chest: 'pecs',
+  back: 'lats traps',
+  shoulders: 'delts',
+  biceps: 'arms',
+  triceps: 'arms',
+  forearms: 'grip',
+  core: 'abs obliques',
+  glutes: 'legs hips',
+  quads: 'legs thighs quadriceps',
+  hamstrings: 'legs thighs',
+  calves: 'legs calf',
+  fullBody: 'cardio conditioning',
+} as const;
+
+export const equipment = {
+  bodyweight: 'Body weight',
+  dumbbell: 'Dumbbell',
+  barbell: 'Barbell',
+  kettlebell: 'Kettlebell',
+  band: 'Band',
+  cable: 'Cable',
+  machine: 'Machine',
+  other: 'Other',
+} as const;
+
+export const exercise = {
+  title: 'Exercise',
+  new: 'New exercise',
+  edit: 'Edit exercise',
+  count: '{{count}} exercises',
+  count_one: '1 exercise',
+  search: 'Search exercises',
+  muscleGroup: 'Muscle group',
+  allMuscles: 'All',
+  equipment: 'Equipment',
+  custom: 'Custom',
+  countedIn: 'Counted in',
+  steps: 'Technique',
+  mistakes: 'Common mistakes',
+  nameHint: 'Sandbag carry',
+  tipsHint: 'Write one on each line.',
+  notes: 'How to do it',
+  noNotes: 'No technique notes yet. Edit the exercise to write your own.',
+  best: 'Best set',
+  lastDone: 'Last done',
+  progress: 'Your progress',
+  chart: { weight: 'Heaviest set ({{unit}})', reps: 'Most reps', seconds: 'Longest set (s)' },
+  noMatch: {
+    title: 'No exercise found',
+    body: 'Try other words or another muscle group, or add your own.',
+    action: 'Add your own',
+  },
+  delete: {
+    title: 'Delete “{{name}}”?',
+    body: 'It leaves the library. Workouts that have it, and your history, stay as they are.',
+    confirm: 'Delete exercise',
+  },
+} as const;
