@@ -5,10 +5,14 @@ const projectFor = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/native/setup.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
   resolver: 'react-native-worklets/jest/resolver',
+  // Babel takes most of a cold run, so Victory is loaded from its CommonJS build.
+  moduleNameMapper: { '^(victory-(?!native|vendor)[a-z-]+)(/es)?$': '<rootDir>/node_modules/$1/lib' },
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
       {
+        babelrc: false,
+        configFile: false,
         presets: ['babel-preset-expo'],
         plugins: ['@babel/plugin-transform-dynamic-import'],
         caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
@@ -16,7 +20,7 @@ const projectFor = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation|victory))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation|victory-native))',
     // Large, and compiled already.
     '/react-native/Libraries/Renderer/implementations/',
   ],
