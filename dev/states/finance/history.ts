@@ -10,18 +10,18 @@ const accountId = ACCOUNTS.checking.id;
 
 /** Pay, bills and a trip to the cash machine, as far as they have happened. */
 export function monthlyRoutine(story: Story, month: Month): Transaction[] {
-  const on = (day: number): Pick<Transaction, 'id' | 'accountId' | 'date' | 'note'> => ({
+  const dated = (day: number): Pick<Transaction, 'id' | 'accountId' | 'date' | 'note'> => ({
     id: story.id(),
     accountId,
     date: dayIn(month, day),
     note: '',
   });
   const routine: Transaction[] = [
-    { ...on(PAY.dayOfMonth), type: 'income', amount: PAY.amount, category: 'Salary' },
-    { ...on(6), type: 'income', amount: story.between(6, 24) * 1_000, category: 'Side work' },
-    { ...on(3), type: 'transfer', amount: 20_000, category: '', toAccountId: ACCOUNTS.cash.id },
+    { ...dated(PAY.dayOfMonth), type: 'income', amount: PAY.amount, category: 'Salary' },
+    { ...dated(6), type: 'income', amount: story.between(6, 24) * 1_000, category: 'Side work' },
+    { ...dated(3), type: 'transfer', amount: 20_000, category: '', toAccountId: ACCOUNTS.cash.id },
     ...BILLS.map(({ id, name, amount, dueDay }): Transaction => ({
-      ...on(dueDay),
+      ...dated(dueDay),
       type: 'expense',
       amount,
       category: name,

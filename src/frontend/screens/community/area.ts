@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import type { Area } from '../../navigation/area';
 import { CommunityScreen } from './CommunityScreen';
-import { forMembers } from './components/SignInPrompt';
+import { forMembers } from './components/forMembers';
 import { MemberUpkeep } from './MemberUpkeep';
 import { onDemand } from './onDemand';
 

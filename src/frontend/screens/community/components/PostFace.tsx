@@ -1,28 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '../../../../contract/schemas/posts';
-import { Icon, type IconName, Text, Touchable } from '../../../components/common';
+import { Icon, Text, Touchable } from '../../../components/common';
 import { MS_IN_MINUTE } from '../../../domain/calendar/wallClock';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
-import { type Tone, arrange, extent, space } from '../../../theme';
+import { arrange, extent, space } from '../../../theme';
+import { Fact } from './Fact';
 import { Initial } from './Initial';
 import { statFacts } from './statFacts';
 
 const TITLES_AT_FIRST = 4;
-
-export function Fact({ icon, color, words }: { icon: IconName; color: Tone; words: string }): ReactNode {
-  return (
-    <View style={arrange.tightRow}>
-      <Icon name={icon} size={14} color={color} />
-      <Text kind="caption" color={color} style={arrange.shrink}>
-        {words}
-      </Text>
-    </View>
-  );
-}
 
 function Byline({ post: { level, createdAt } }: { post: Post }): ReactNode {
   const { clock } = useServices();

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FC, ReactNode } from 'react';
-import { memberOf } from '../../../application/selectors/community';
+import type { ReactNode } from 'react';
 import { BlankSlate } from '../../../components/common';
-import { Body, Screen } from '../../../components/layout';
-import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useOnline } from '../hooks/useOnline';
 
@@ -23,17 +20,3 @@ export function SignInPrompt(): ReactNode {
     />
   );
 }
-
-/** If the sign-in ends while this screen is open, it asks for a new one in place and then carries on. */
-export const forMembers = (MembersScreen: FC<object>): FC<object> =>
-  function ForMembers() {
-    const memberId = useSelect((state) => memberOf(state)?.id);
-    if (memberId) return <MembersScreen key={memberId} />;
-    return (
-      <Screen title={t('community.title')}>
-        <Body>
-          <SignInPrompt />
-        </Body>
-      </Screen>
-    );
-  };

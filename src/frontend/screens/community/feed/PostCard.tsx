@@ -6,7 +6,8 @@ import { Chip, Chips, IconButton, type IconName, cardLook } from '../../../compo
 import { useServices } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
-import { Fact, PostFace } from '../components/PostFace';
+import { Fact } from '../components/Fact';
+import { PostFace } from '../components/PostFace';
 import { useCanTakePart } from '../hooks/useOnline';
 import { useReactions } from '../queries/useReactions';
 

@@ -5,7 +5,8 @@ import { Button, Card, Divider, IconButton } from '../../../components/common';
 import { ConfirmSheet } from '../../../components/sheets';
 import { t } from '../../../i18n';
 import { arrange } from '../../../theme';
-import { Fact, PostFace } from '../components/PostFace';
+import { Fact } from '../components/Fact';
+import { PostFace } from '../components/PostFace';
 import { useOnline } from '../hooks/useOnline';
 import { useVerdict } from '../queries/useVerdict';
 

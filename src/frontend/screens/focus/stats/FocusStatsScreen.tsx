@@ -5,10 +5,10 @@ import { Body, Screen } from '../../../components/layout';
 import { weekOf } from '../../../domain/calendar/day';
 import { monthsOf } from '../../../domain/common/byMonth';
 import { focusEver, focusInWeek, focusOnDay } from '../../../domain/focus/statistics';
-import { XP_FOR } from '../../../domain/xp/ledger';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { sessionsEarned } from '../sessionWords';
 import { MinutesByDay, SessionsByWeek } from './FocusCharts';
 import { LatestSessions } from './LatestSessions';
 
@@ -30,10 +30,7 @@ function FocusTotals(): ReactNode {
         </Text>
         <Text kind="figure">{formats.timeSpent(seconds)}</Text>
         <Text kind="caption" color="onHero">
-          {t('tasks.focus.sessions', {
-            count: completedCount,
-            xp: formats.signed(completedCount * XP_FOR.focus),
-          })}
+          {sessionsEarned(completedCount, formats)}
         </Text>
       </HeroCard>
       <Figures

@@ -6,19 +6,20 @@ import type { FocusSession } from '../../../domain/focus/timer';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { sessionLength, sessionStart } from '../sessionWords';
 
 const SESSIONS_SHOWN = 10;
 
-function SessionRow({ taskId, date, time, actualSec, completed }: FocusSession): ReactNode {
+function SessionRow(session: FocusSession): ReactNode {
+  const { taskId } = session;
   const formats = useFormats();
   const today = useToday();
   const title = useSelect((state) => taskById(state, taskId)?.title);
-  const spent = formats.timeSpent(actualSec);
   return (
     <Row
       title={title || t(taskId ? 'focus.task.deleted' : 'focus.task.none')}
-      detail={`${formats.nearDay(date, today)}, ${formats.time(time)}`}
-      value={completed ? spent : t('tasks.focus.stopped', { time: spent })}
+      detail={sessionStart(session, today, formats)}
+      value={sessionLength(session, formats)}
     />
   );
 }

@@ -8,6 +8,7 @@ import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { phaseWords } from '../../focus/phaseWords';
+import { sessionLength, sessionStart, sessionsEarned } from '../../focus/sessionWords';
 import { useTimeLeft } from '../../focus/useTimeLeft';
 
 const RECENT_SESSIONS = 5;
@@ -45,10 +46,7 @@ export function FocusSection({ taskId }: { taskId: string }): ReactNode {
       ? { title: t('tasks.focus.none'), detail: t('tasks.focus.noneHint', { xp: XP_FOR.focus }) }
       : {
           title: t('tasks.focus.total', { time: formats.timeSpent(seconds) }),
-          detail: t('tasks.focus.sessions', {
-            count: completedCount,
-            xp: formats.signed(completedCount * XP_FOR.focus),
-          }),
+          detail: sessionsEarned(completedCount, formats),
         };
   return (
     <Section title={t('tasks.focus.label')}>
@@ -61,16 +59,12 @@ export function FocusSection({ taskId }: { taskId: string }): ReactNode {
             value={<IconTile name="timer" />}
           />
         )}
-        {sessions.slice(0, RECENT_SESSIONS).map(({ id, date, time, actualSec, completed }) => (
+        {sessions.slice(0, RECENT_SESSIONS).map((session) => (
           <Row
-            key={id}
+            key={session.id}
             titleKind="body"
-            title={`${formats.nearDay(date, today)}, ${formats.time(time)}`}
-            value={
-              completed
-                ? formats.timeSpent(actualSec)
-                : t('tasks.focus.stopped', { time: formats.timeSpent(actualSec) })
-            }
+            title={sessionStart(session, today, formats)}
+            value={sessionLength(session, formats)}
           />
         ))}
       </Rows>
