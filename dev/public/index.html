@@ -41,6 +41,10 @@
         /* Clear of the tab bar and the plus. */
         scroll-margin-block: 24px 150px;
       }
+      /* A control's face would hide its ring. */
+      [role]:focus-visible > * {
+        z-index: -1;
+      }
       input:focus-visible,
       textarea:focus-visible {
         outline: none;

@@ -38,6 +38,12 @@ test('the focus enters a screen and a sheet, and returns to what opened them', a
   await tabTo(button(page, 'Back'), 'Shift+Tab');
   await page.keyboard.press('Enter');
   await expect(button(page, 'Send the portfolio')).toBeFocused();
+
+  await pressByKey(tab(page, 'Body'));
+  await tab(page, 'Workouts').press('Space');
+  await pressByKey(button(page, 'Start Push day'));
+  await pressByKey(button(page, 'Log set 1'));
+  await expect(button(page, 'Log set 2')).toBeFocused();
 });
 
 test('the quick actions close by key, and a habit is made without a pointer', async ({ page }) => {
