@@ -18,7 +18,7 @@ export interface Formats {
   hour(time: ClockTime): string;
   /** "Friday, 8 January". */
   longDay(day: Day, today: Day): string;
-  /** "Fri 8 Jan". */
+  /** "Fri 8 Jan", or "8 Jan 2026". */
   shortDay(day: Day, today: Day): string;
   /** "8 Jan". */
   date(day: Day, today?: Day): string;
@@ -37,6 +37,7 @@ export interface Formats {
 }
 
 const A_SUNDAY: Day = '2023-12-31';
+const SHORT_DATE = { day: 'numeric', month: 'short' } as const;
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 /** Said in the tag, because Hermes on iOS does not know this calendar by the name that the option takes. */
@@ -55,9 +56,13 @@ function dateWriter(locale: string, options: Intl.DateTimeFormatOptions): (utcMs
   };
 }
 
-function dayWriter(locale: string, options: Intl.DateTimeFormatOptions): (day: Day, today?: Day) => string {
+function dayWriter(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+  inOtherYears = options,
+): (day: Day, today?: Day) => string {
   const plain = dateWriter(locale, options);
-  const withYear = dateWriter(locale, { ...options, year: 'numeric' });
+  const withYear = dateWriter(locale, { ...inOtherYears, year: 'numeric' });
   return (day, today = day) => (day.slice(0, 4) === today.slice(0, 4) ? plain : withYear)(Date.parse(day));
 }
 
@@ -70,7 +75,7 @@ function timeWriter(locale: string, options: Intl.DateTimeFormatOptions): (time:
 export function createFormats(region: Region): Formats {
   const { locale, uses24Hours } = region;
   const hourCycle = uses24Hours === null ? undefined : uses24Hours ? 'h23' : 'h12';
-  const shortDay = dayWriter(locale, { weekday: 'short', day: 'numeric', month: 'short' });
+  const shortDay = dayWriter(locale, { weekday: 'short', ...SHORT_DATE }, SHORT_DATE);
   const monthAndYear = {
     short: dayWriter(locale, { month: 'short', year: 'numeric' }),
     long: dayWriter(locale, { month: 'long', year: 'numeric' }),
@@ -103,7 +108,7 @@ export function createFormats(region: Region): Formats {
     hour: timeWriter(locale, { hour: 'numeric', hourCycle }),
     longDay: dayWriter(locale, { weekday: 'long', day: 'numeric', month: 'long' }),
     shortDay,
-    date: dayWriter(locale, { day: 'numeric', month: 'short' }),
+    date: dayWriter(locale, SHORT_DATE),
     longDate: dayWriter(locale, { day: 'numeric', month: 'long' }),
     nearDay(day, today) {
       const near = NEAR_DAYS[daysBetween(today, day) + 1];

@@ -1,7 +1,9 @@
 import {
   DarkTheme,
   NavigationContainer,
+  type Route,
   type Theme,
+  getFocusedRouteNameFromRoute,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -42,6 +44,9 @@ const PUSHED_ROUTES = AREAS.flatMap(({ routes }) => Object.entries(routes) as [s
 const recordId = ({ params }: { params?: object }): string | undefined =>
   (params as { id?: string } | undefined)?.id;
 
+const hasPlus = (route?: Route<string>): boolean =>
+  route?.name === 'Tabs' && getFocusedRouteNameFromRoute(route) !== 'Community';
+
 export function Shell(): ReactNode {
   const { alerts } = useServices();
   const navigation = useNavigationContainerRef();
@@ -70,7 +75,7 @@ export function Shell(): ReactNode {
           layout={({ children, state }) => (
             <>
               {children}
-              <Snackbar besidePlus={state.routes[state.index]?.name === 'Tabs'} />
+              <Snackbar besidePlus={hasPlus(state.routes[state.index])} />
             </>
           )}
         >

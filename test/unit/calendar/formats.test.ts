@@ -24,3 +24,9 @@ test.each(['th-TH', 'th-TH-u-fw-mon', 'th-TH-u-ca-buddhist', 'th-TH-x-own'])(
     expect(createFormats({ locale }).month('2027-01')).toContain('2027');
   },
 );
+
+test('a short day of another year gives up its weekday for the year', () => {
+  const { shortDay } = createFormats({ locale: 'en-GB' });
+  expect(shortDay('2027-01-04', '2027-01-08')).toMatch(/^Mon,? 4 Jan$/);
+  expect(shortDay('2026-12-28', '2027-01-08')).toBe('28 Dec 2026');
+});

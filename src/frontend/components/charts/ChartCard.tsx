@@ -98,15 +98,17 @@ export function ChartCard(props: ChartCardProps): ReactNode {
 
   return (
     <Card>
-      <View style={styles.top}>
-        <View style={arrange.fill}>
-          <Text kind="label">{title}</Text>
-          <LiveText kind="caption" color="muted">
-            {readings[chosenIndex]?.text()}
-          </LiveText>
+      <View>
+        <View style={styles.top}>
+          <Text kind="label" style={[arrange.fill, styles.title]}>
+            {title}
+          </Text>
+          {stepButton(-1)}
+          {stepButton(1)}
         </View>
-        {stepButton(-1)}
-        {stepButton(1)}
+        <LiveText kind="caption" color="muted">
+          {readings[chosenIndex]?.text()}
+        </LiveText>
       </View>
       <View
         aria-hidden
@@ -131,7 +133,15 @@ export function ChartCard(props: ChartCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs, marginRight: -space.md },
+  // The buttons take only the title's height, so the readout under them has the card's whole width.
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -space.md,
+    marginRight: -space.md,
+    zIndex: 1,
+  },
+  title: { paddingTop: space.md, paddingBottom: 14 },
   plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
   empty: { paddingVertical: space.xl },
 });

@@ -24,7 +24,7 @@ export function Banner({ icon, text, isFault, action }: BannerProps): ReactNode 
           {text}
         </Text>
       </View>
-      {action && <Button small look="secondary" {...action} />}
+      {action && <Button small look={isFault ? 'danger' : 'secondary'} {...action} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { type Tone, arrange, extent, radius, space, tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -38,27 +38,29 @@ export function Chip({
 interface ChipsProps extends PropsWithChildren {
   /** Names the group when its chips are radios. */
   radioLabel?: string;
-  /** One line that scrolls sideways, in place of wrapping. */
+  /** On a phone, one line that scrolls from edge to edge in place of wrapping. */
   scrolls?: boolean;
 }
 
 export function Chips({ radioLabel, scrolls, children }: ChipsProps): ReactNode {
+  const wraps = useWindowDimensions().width > extent.column || !scrolls;
   const group = (
     <View
       role={radioLabel ? 'radiogroup' : undefined}
       aria-label={radioLabel}
-      style={[styles.group, !scrolls && styles.wrapping]}
+      style={[styles.group, wraps && styles.wrapping]}
     >
       {children}
     </View>
   );
-  if (!scrolls) return group;
+  if (wraps) return group;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.line}
+      contentContainerStyle={styles.gutters}
     >
       {group}
     </ScrollView>
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: tone.accent },
   group: { flexDirection: 'row', columnGap: 6 },
   wrapping: { flexWrap: 'wrap', marginVertical: -space.xs },
-  line: { flexGrow: 0, marginVertical: -space.xs },
+  line: { flexGrow: 0, marginVertical: -space.xs, marginHorizontal: -space.gutter },
+  gutters: { paddingHorizontal: space.gutter },
 });

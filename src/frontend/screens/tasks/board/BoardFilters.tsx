@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, SearchField } from '../../../components/common';
 import { ChipChoice } from '../../../components/form/ChipChoice';
 import type { BoardFilter } from '../../../domain/tasks/columns';
+import { useRoomForText } from '../../../hooks/useRoom';
 import { t } from '../../../i18n';
 import { arrange, space } from '../../../theme';
 
 const CHOICES = [null, 'high', 'medium', 'low'] as const;
+const ROOM_FOR_FLAGS = 385;
 
 export function BoardFilters({
   filter,
@@ -16,6 +18,7 @@ export function BoardFilters({
   onChange: (filter: BoardFilter) => void;
 }): ReactNode {
   const [isSearching, setIsSearching] = useState(filter.query !== '');
+  const icon = useRoomForText() < ROOM_FOR_FLAGS ? undefined : 'flag';
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);
@@ -24,16 +27,15 @@ export function BoardFilters({
 
   return (
     <View style={styles.filters}>
-      <View style={arrange.tightRow}>
+      <View style={styles.line}>
         <View style={arrange.fill}>
           <ChipChoice
-            scrolls
             label={t('tasks.board.filter')}
             values={CHOICES}
             value={filter.priority}
             faceOf={(priority) =>
               priority
-                ? { label: t(`tasks.priority.${priority}`), icon: 'flag', iconColor: priority }
+                ? { label: t(`tasks.priority.${priority}`), icon, iconColor: priority }
                 : { label: t('tasks.priority.all') }
             }
             onChange={(priority) => onChange({ ...filter, priority })}
@@ -61,5 +63,6 @@ export function BoardFilters({
 
 const styles = StyleSheet.create({
   filters: { gap: space.xs, paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
   search: { marginRight: -space.md },
 });
