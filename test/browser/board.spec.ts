@@ -1,5 +1,6 @@
 import {
   button,
+  checkbox,
   expect,
   expectLevelBar,
   goBack,

@@ -1,7 +1,10 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode, isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tone } from '../../theme';
+import { useIsSettled } from './BelowFold';
 import { cardLook } from './Card';
+
+const ROWS_ABOVE_FOLD = 7;
 
 export function Divider({ inset }: { inset?: boolean }): ReactNode {
   return <View style={[styles.divider, inset && styles.inset]} />;
@@ -9,9 +12,10 @@ export function Divider({ inset }: { inset?: boolean }): ReactNode {
 
 /** Rows on one card, with a hairline between them. */
 export function Rows({ children }: PropsWithChildren): ReactNode {
+  const rows = Children.toArray(children).slice(0, useIsSettled() ? undefined : ROWS_ABOVE_FOLD);
   return (
     <View style={cardLook.surface}>
-      {Children.toArray(children).map((row, index) => (
+      {rows.map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
           {index > 0 && <Divider inset />}
           {row}

@@ -1,5 +1,6 @@
 export { Appear } from './Appear';
 export { Banner } from './Banner';
+export { BelowFold, useIsSettled } from './BelowFold';
 export { BlankSlate } from './BlankSlate';
 export { Button, type ButtonProps } from './Button';
 export { Card, HeroCard, cardLook } from './Card';

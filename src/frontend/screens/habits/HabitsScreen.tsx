@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { HABIT_GROUPS, type HabitGroup, habitsIn } from '../../application/selectors/habits';
-import { BlankSlate, Rows, Section } from '../../components/common';
+import { BelowFold, BlankSlate, Rows, Section } from '../../components/common';
 import { Body, PlusButton } from '../../components/layout';
 import { XP_FOR } from '../../domain/xp/ledger';
 import { useSelect } from '../../hooks/useSelect';
@@ -31,6 +31,9 @@ export function HabitsScreen(): ReactNode {
   const navigation = useNavigation();
   const hasHabits = useSelect(({ habits }) => habits.length > 0);
   const addHabit = (): void => navigation.navigate('HabitEditor');
+  const [firstGroup, ...otherGroups] = HABIT_GROUPS.map((group) => (
+    <GroupOfHabits key={group} group={group} />
+  ));
   return (
     <>
       <Body>
@@ -44,9 +47,8 @@ export function HabitsScreen(): ReactNode {
             action={{ label: t('habits.empty.action'), onPress: addHabit }}
           />
         )}
-        {HABIT_GROUPS.map((group) => (
-          <GroupOfHabits key={group} group={group} />
-        ))}
+        {firstGroup}
+        <BelowFold>{otherGroups}</BelowFold>
       </Body>
       <PlusButton label={t('habits.new')} onPress={addHabit} />
     </>

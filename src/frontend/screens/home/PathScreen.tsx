@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BelowFold } from '../../components/common';
 import { Body } from '../../components/layout';
 import { type FocusArea, homeOrder } from '../../domain/profile/profile';
 import { useSelect } from '../../hooks/useSelect';
@@ -25,15 +26,17 @@ const QUICK_ACTIONS = [tasksArea, habitsArea, focusArea, financeArea, bodyArea].
 
 export function PathScreen(): ReactNode {
   const areas = useSelect(({ profile }) => homeOrder(profile.focusAreas));
+  const [firstSection, ...otherSections] = areas.map((area) => {
+    const AreaSection = AREA_OF[area].homeSection;
+    return AreaSection && <AreaSection key={area} />;
+  });
   return (
     <>
       <Body>
         <LevelCard />
         <GoalTiles />
-        {areas.map((area) => {
-          const AreaSection = AREA_OF[area].homeSection;
-          return AreaSection && <AreaSection key={area} />;
-        })}
+        {firstSection}
+        <BelowFold>{otherSections}</BelowFold>
       </Body>
       <PlusMenu shortcuts={QUICK_ACTIONS} />
     </>

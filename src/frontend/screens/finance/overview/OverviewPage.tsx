@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BelowFold } from '../../../components/common';
 import { Body } from '../../../components/layout';
 import { monthOf } from '../../../domain/calendar/month';
 import { useSelect, useToday } from '../../../hooks/useSelect';
@@ -25,9 +26,11 @@ export function OverviewPage(): ReactNode {
         <SkippedNotices />
         <AccountsSection />
         <MonthSpending month={month} />
-        <BillsSection />
-        <IncomePlanSection />
-        <IncomeAndExpenses lastMonth={month} count={6} />
+        <BelowFold>
+          <BillsSection />
+          <IncomePlanSection />
+          <IncomeAndExpenses lastMonth={month} count={6} />
+        </BelowFold>
       </Body>
       <NewTransactionButton />
     </>

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { latestAchievements, unlockedCount } from '../../../application/selectors/achievements';
-import { Figures } from '../../../components/common';
+import { BelowFold, Figures } from '../../../components/common';
 import { Body, Screen } from '../../../components/layout';
 import { ACHIEVEMENTS, ACHIEVEMENT_GROUPS, type Achievement } from '../../../domain/progress/catalogue';
 import { weeksWon } from '../../../domain/progress/measures';
@@ -48,16 +48,18 @@ export function AchievementsScreen(): ReactNode {
           />
         )}
         <NextUp onOpen={setOpened} />
-        <LatestWeeks />
-        {ACHIEVEMENT_GROUPS.map(({ name, rules }) => (
-          <MedalGrid
-            key={name}
-            title={t(`progress.achievements.groups.${name}`)}
-            achievements={rules}
-            onOpen={setOpened}
-          />
-        ))}
-        <RespectSources />
+        <BelowFold>
+          <LatestWeeks />
+          {ACHIEVEMENT_GROUPS.map(({ name, rules }) => (
+            <MedalGrid
+              key={name}
+              title={t(`progress.achievements.groups.${name}`)}
+              achievements={rules}
+              onOpen={setOpened}
+            />
+          ))}
+          <RespectSources />
+        </BelowFold>
       </Body>
       {opened && <AchievementSheet achievement={opened} onClose={() => setOpened(undefined)} />}
     </Screen>

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, Text } from '../../../components/common';
+import { Icon, Text, useIsSettled } from '../../../components/common';
 import { useContentPadding } from '../../../components/layout';
 import { SHOW_NEW_ROWS } from '../../../components/layout/ListBody';
 import { insertAt } from '../../../domain/common/lists';
@@ -63,6 +63,8 @@ export function BoardColumn({
   const lift = useStore(drag.lift, (current) =>
     current?.from.column === column || current?.to.column === column ? current : null,
   );
+  // The board opens on To do, which does not wait for the other two.
+  const isSettled = useIsSettled();
   const liftedId = lift?.task.id;
 
   function open({ id }: Task): void {
@@ -75,24 +77,29 @@ export function BoardColumn({
       aria-label={t(`tasks.column.${column}`)}
       style={[styles.column, column === 'done' && styles.last, { width: cardWidth(geometry, column) }]}
     >
-      <FlashList
-        ref={(list) => surface.attachList(column, list)}
-        data={withGap(cards, column, lift)}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <BoardCard task={item} isGap={item.id === liftedId} onOpen={open} onAskToMove={onAskToMove} />
-        )}
-        ListEmptyComponent={
-          <EmptyColumn column={column} isFiltered={filter.priority !== null || filter.query.trim() !== ''} />
-        }
-        onEndReached={cards.length === limit ? () => setLimit(limit + CARDS_AT_A_TIME) : undefined}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={SHOW_NEW_ROWS}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingBottom }}
-      />
+      {(isSettled || column === 'todo') && (
+        <FlashList
+          ref={(list) => surface.attachList(column, list)}
+          data={withGap(cards, column, lift)}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <BoardCard task={item} isGap={item.id === liftedId} onOpen={open} onAskToMove={onAskToMove} />
+          )}
+          ListEmptyComponent={
+            <EmptyColumn
+              column={column}
+              isFiltered={filter.priority !== null || filter.query.trim() !== ''}
+            />
+          }
+          onEndReached={cards.length === limit ? () => setLimit(limit + CARDS_AT_A_TIME) : undefined}
+          onEndReachedThreshold={2}
+          maintainVisibleContentPosition={SHOW_NEW_ROWS}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={{ paddingBottom }}
+        />
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { taskById } from '../../../application/selectors/tasks';
-import { Segments, Text } from '../../../components/common';
+import { BelowFold, Segments, Text } from '../../../components/common';
 import { FormBody, HeaderPill, Screen } from '../../../components/layout';
 import { GoneScreen } from '../../../components/layout/GoneScreen';
 import { COLUMNS, type Task, hasTypedContent } from '../../../domain/tasks/task';
@@ -76,16 +76,18 @@ function TaskCard({ task, isNew }: { task: Task; isNew: boolean }): ReactNode {
         {award ? <XpEarned award={award} /> : <XpPreview taskId={id} />}
         <PriorityChoice id={id} priority={priority} />
         <DeadlineSection id={id} deadline={deadline} column={column} />
-        <Checklist
-          id={id}
-          items={checklist}
-          line={unaccepted?.line}
-          onFinish={award || isNew ? undefined : () => moveTo('done')}
-        />
-        <FocusSection taskId={id} />
-        <Text kind="caption" color="muted" centred style={styles.created}>
-          {t('tasks.card.created', { day: formats.longDay(createdOn, today) })}
-        </Text>
+        <BelowFold>
+          <Checklist
+            id={id}
+            items={checklist}
+            line={unaccepted?.line}
+            onFinish={award || isNew ? undefined : () => moveTo('done')}
+          />
+          <FocusSection taskId={id} />
+          <Text kind="caption" color="muted" centred style={styles.created}>
+            {t('tasks.card.created', { day: formats.longDay(createdOn, today) })}
+          </Text>
+        </BelowFold>
       </FormBody>
     </Screen>
   );
