@@ -1,6 +1,7 @@
 import {
   button,
   checkbox,
+  expect,
   finishOnboarding,
   goBack,
   openApp,
@@ -33,6 +34,10 @@ test('the board', async ({ page }) => {
   await tab(page, 'Done').click();
   await page.waitForTimeout(800);
   await capture(page, 'board-done');
+  await expect(tab(page, 'Done'), 'the column outlasts a wide window').toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
 });
 
 test('a saved task card', async ({ page }) => {

@@ -15,7 +15,7 @@ export const typefaces = {
 
 export const lettering = StyleSheet.create({
   figure: { fontFamily: 'Inter_800ExtraBold', fontSize: 44, lineHeight: 48, letterSpacing: -1.5 },
-  title: { fontFamily: 'Inter_800ExtraBold', fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  title: { fontFamily: 'Inter_800ExtraBold', fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: 'Inter_700Bold', fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   strong: { fontFamily: 'Inter_600SemiBold', fontSize: 16, lineHeight: 22 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 16, lineHeight: 22 },

@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { matcherFor, searchable } from '../../domain/text/typedText';
+import { t } from '../../i18n';
 import { arrange } from '../../theme';
-import { RowSlice, SearchField, Text } from '../common';
+import { BlankSlate, RowSlice, SearchField } from '../common';
 import { type Choice, ChoiceRow } from './ChoiceSheet';
 import { Sheet } from './Sheet';
 
@@ -31,7 +32,9 @@ export function SearchSheet<Value>(props: SearchSheetProps<Value>): ReactNode {
           keyExtractor={(choice) => String(choice.value)}
           keyboardShouldPersistTaps="handled"
           initialNumToRender={14}
-          ListEmptyComponent={<Text color="muted">{noMatchText}</Text>}
+          ListEmptyComponent={
+            <BlankSlate icon="search" title={t('common.nothingFound')} body={noMatchText} />
+          }
           renderItem={({ item: { value: each, ...row }, index }) => (
             <RowSlice first={index === 0} last={index === found.length - 1}>
               <ChoiceRow

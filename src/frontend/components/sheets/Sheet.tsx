@@ -45,7 +45,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
             style={[arrange.column, styles.sheet, holdsList && arrange.fill, edges]}
           >
             <View style={[arrange.spread, styles.top]}>
-              <Text role="heading" aria-level={2} kind="heading" style={arrange.fill}>
+              <Text role="heading" aria-level={2} kind="heading" style={[arrange.fill, styles.title]}>
                 {title}
               </Text>
               <IconButton label={t('common.close')} icon="close" color="muted" onPress={onClose} />
@@ -82,7 +82,13 @@ const styles = StyleSheet.create({
     borderColor: tone.hairline,
     backgroundColor: tone.header,
   },
-  top: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.md },
+  top: {
+    alignItems: 'flex-start',
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    paddingVertical: space.md,
+  },
+  title: { paddingTop: space.sm, paddingBottom: space.xs },
   content: { gap: space.md, paddingHorizontal: space.gutter },
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.lg },
 });

@@ -9,6 +9,7 @@ export const common = {
   undo: 'Undo',
   retry: 'Try again',
   loading: 'Loading',
+  nothingFound: 'Nothing found',
   clearSearch: 'Clear search',
   yesterday: 'Yesterday',
   today: 'Today',

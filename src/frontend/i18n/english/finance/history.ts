@@ -36,7 +36,6 @@ export const transactions = {
     action: 'Add transaction',
   },
   noMatch: {
-    title: 'Nothing found',
     body: 'Try a category, a note, an account or an amount.',
     action: 'Show everything',
   },
@@ -45,7 +44,7 @@ export const transactions = {
 export const reports = {
   title: 'Reports',
   spentIn: 'Spent in {{month}}',
-  nothingSpent: 'No expenses in this month.',
+  nothingSpent: 'No expenses in this month',
   others: 'Everything else',
   income: 'Income',
   expenses: 'Expenses',

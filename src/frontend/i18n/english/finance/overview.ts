@@ -65,7 +65,7 @@ export const bills = {
   new: 'New bill',
   edit: 'Edit bill',
   none: 'No bills yet',
-  noneHint: 'Rent and subscriptions are set aside until paid',
+  noneHint: 'Set aside rent and subscriptions',
   nameHint: 'Rent',
   dueDay: 'Due day',
   dueDayHint: 'A day of the month, from 1 to 31.',
@@ -94,7 +94,7 @@ export const bills = {
 export const pay = {
   title: 'Income plan',
   setUp: 'Set up your payday',
-  setUpHint: 'Until then, bills count to the month’s end',
+  setUpHint: 'Know what is safe until then',
   next: 'Next pay',
   expected: 'Expected pay',
   expectedHint: 'What reaches your account each payday.',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '../../../components/common';
+import { Card, IconTile, Row, Rows } from '../../../components/common';
 import type { Month } from '../../../domain/calendar/month';
 import { sumOf } from '../../../domain/common/lists';
 import { spendingIn } from '../../../domain/finance/reports';
@@ -15,6 +15,13 @@ export const categoryWords = (name: string): string => name || t('finance.transa
 /** Past `atMost` bars, the smallest categories share the last one. */
 export function CategoryBars({ month, atMost }: { month: Month; atMost?: number }): ReactNode {
   const spending = spendingIn(useBooks(), [month]);
+  if (spending.length === 0) {
+    return (
+      <Rows>
+        <Row leading={<IconTile name="pricetag" color="muted" />} title={t('finance.reports.nothingSpent')} />
+      </Rows>
+    );
+  }
   const bars =
     atMost && spending.length > atMost
       ? [
@@ -34,7 +41,6 @@ export function CategoryBars({ month, atMost }: { month: Month; atMost?: number 
           <MoneyBar label={categoryWords(name)} part={amount} whole={largest} />
         </View>
       ))}
-      {bars.length === 0 && <Text color="muted">{t('finance.reports.nothingSpent')}</Text>}
     </Card>
   );
 }

@@ -50,7 +50,7 @@ export function TransactionList({ query, month, onShowEverything }: TransactionL
       ListEmptyComponent={
         <BlankSlate
           icon="search"
-          title={t('finance.transactions.noMatch.title')}
+          title={t('common.nothingFound')}
           body={t('finance.transactions.noMatch.body')}
           action={{
             look: 'secondary',

@@ -36,6 +36,12 @@ export function Board({
     else surface.showColumn(chosen);
   }
 
+  function followPager(x: number): void {
+    const inView = surface.followPager(x);
+    // Widening the window rewinds the pager, which is not a choice of column.
+    if (!geometry.showsAllColumns) onColumnChange(inView);
+  }
+
   return (
     <>
       <GestureDetector gesture={gesture} touchAction="manipulation">
@@ -53,7 +59,7 @@ export function Board({
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={16}
-            onScroll={({ nativeEvent }) => onColumnChange(surface.followPager(nativeEvent.contentOffset.x))}
+            onScroll={({ nativeEvent }) => followPager(nativeEvent.contentOffset.x)}
             onLayout={({ nativeEvent }) => surface.placePager(nativeEvent.layout, column)}
             style={styles.pager}
           >
