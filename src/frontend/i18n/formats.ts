@@ -75,6 +75,7 @@ function timeWriter(locale: string, options: Intl.DateTimeFormatOptions): (time:
 export function createFormats(region: Region): Formats {
   const { locale, uses24Hours } = region;
   const hourCycle = uses24Hours === null ? undefined : uses24Hours ? 'h23' : 'h12';
+  const hour = timeWriter(locale, { hour: 'numeric', hourCycle });
   const shortDay = dayWriter(locale, { weekday: 'short', ...SHORT_DATE }, SHORT_DATE);
   const monthAndYear = {
     short: dayWriter(locale, { month: 'short', year: 'numeric' }),
@@ -105,7 +106,8 @@ export function createFormats(region: Region): Formats {
     signed: (value, maxDecimals = 0) => withSign(value, maxDecimals, '+'),
     percent: (share) => `${number(Math.round(share * 100))}%`,
     time: timeWriter(locale, { hour: 'numeric', minute: '2-digit', hourCycle }),
-    hour: timeWriter(locale, { hour: 'numeric', hourCycle }),
+    // A 24-hour clock needs no word beside the number, and "17 Uhr" would not fit a picker's cell.
+    hour: (time) => (hour('13:00').includes('13') ? time.slice(0, 2) : hour(time)),
     longDay: dayWriter(locale, { weekday: 'long', day: 'numeric', month: 'long' }),
     shortDay,
     date: dayWriter(locale, SHORT_DATE),

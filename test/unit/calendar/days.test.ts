@@ -71,3 +71,11 @@ test('today follows the phone into another zone, backwards too', async () => {
   phone.flyTo('Pacific/Pago_Pago');
   expect(phone.state).toMatchObject({ today: '2027-01-07', time: '09:00' });
 });
+
+test.each([
+  ['de-DE', /^17$/],
+  ['ja-JP', /^17$/],
+  ['en-US', /^5\sPM$/],
+])('the hour picker in %s writes 17:00 as %s', (locale, written) => {
+  expect(createFormats({ locale, uses24Hours: null }).hour('17:00')).toMatch(written);
+});
