@@ -14,7 +14,7 @@ async function openCard(title = undefined, origin = {}) {
     id,
     task,
     act: (type, payload = {}) => phone.act(type, { id, ...payload }),
-    items: () => task().checklist.map(({ text }) => text),
+    itemTexts: () => task().checklist.map(({ text }) => text),
   };
 }
 
@@ -93,19 +93,19 @@ describe('the title and notes', () => {
 
 describe('the checklist', () => {
   test('a line that was never entered survives a kill, and is an item once the card is left', async () => {
-    const { phone, act, items, task } = await openCard('Shop');
+    const { phone, act, itemTexts, task } = await openCard('Shop');
     act('checklist/typeLine', { text: 'milk' });
     await phone.restart();
     act('task/leave');
-    expect([items(), task().unaccepted]).toEqual([['milk'], undefined]);
+    expect([itemTexts(), task().unaccepted]).toEqual([['milk'], undefined]);
   });
 
   test('a pasted list loses its marks but not its numbers', async () => {
-    const { act, items, task } = await openCard('Shop');
+    const { act, itemTexts, task } = await openCard('Shop');
     act('checklist/enterLine', {
       text: '\ufeff- eggs\r\n\r\n  * ham\n•tea\n・味噌\n1. rice\n12) salt\n- [x] oil\n1.5 litres of milk\n-5 degrees\n2 lemons\n-',
     });
-    expect(items()).toEqual([
+    expect(itemTexts()).toEqual([
       'eggs',
       'ham',
       'tea',
@@ -121,17 +121,17 @@ describe('the checklist', () => {
   });
 
   test('a typed line keeps the number that it starts with', async () => {
-    const { act, items } = await openCard('Trip');
+    const { act, itemTexts } = await openCard('Trip');
     for (const text of ['3. Januar buchen', '2) or 3) people\n']) act('checklist/enterLine', { text });
-    expect(items()).toEqual(['3. Januar buchen', '2) or 3) people']);
+    expect(itemTexts()).toEqual(['3. Januar buchen', '2) or 3) people']);
   });
 
   test('lines past the 200th stay in the add line', async () => {
-    const { act, items, task } = await openCard('Long');
+    const { act, itemTexts, task } = await openCard('Long');
     act('checklist/enterLine', {
       text: Array.from({ length: 202 }, (_, index) => `Step ${index + 1}`).join('\n'),
     });
-    expect([items().length, task().unaccepted.line]).toEqual([200, 'Step 201\nStep 202']);
+    expect([itemTexts().length, task().unaccepted.line]).toEqual([200, 'Step 201\nStep 202']);
   });
 
   test('equal items are ticked apart, pay nothing, and stay as they are on completion', async () => {
