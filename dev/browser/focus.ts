@@ -32,12 +32,14 @@ export function keepFocusInFront(): void {
     (successorOf(latest, changes) ?? visited.findLast(isReachable) ?? controlsIn(inFront())[0])?.focus();
   }
 
-  document.addEventListener('focusin', ({ target }) => {
+  function note({ target }: FocusEvent): void {
     if (!(target instanceof HTMLElement)) return;
     visited = [...visited.filter((each) => each.isConnected && each !== target), target];
     // A sheet hands the focus to its scrim first.
     if (target.ariaHidden) recover();
-  });
+  }
+  // Ahead of React, whose own handler may remove the control that was just left.
+  document.addEventListener('focusin', note, true);
 
   const observer = new MutationObserver(recover);
   document.addEventListener('keyup', ({ key }) => {

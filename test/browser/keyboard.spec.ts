@@ -35,7 +35,11 @@ test('the focus enters a screen and a sheet, and returns to what opened them', a
   await page.keyboard.press('Escape');
   await expect(button(page, '1 hour before')).toBeFocused();
 
-  await tabTo(button(page, 'Back'), 'Shift+Tab');
+  await textbox(page, 'Item 5').focus();
+  await pressByKey(button(page, 'Remove item'), 'Tab');
+  await expect(textbox(page, 'Add an item')).toBeFocused();
+
+  await tabTo(button(page, 'Back'));
   await page.keyboard.press('Enter');
   await expect(button(page, 'Send the portfolio')).toBeFocused();
 
