@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useIsNarrow } from '../../hooks/useRoom';
 import { arrange, extent, radius, space, tone } from '../../theme';
+import { useIsNarrow } from '../../theme/useRoom';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -26,7 +26,7 @@ export const onboarding = {
     intro: 'Budgets and goals are kept in it.',
     label: 'Currency',
     search: 'Search currencies',
-    none: 'No currency matches. Try its three-letter code.',
+    none: 'Try the currency’s three-letter code.',
     privacy: 'No account needed. Your records stay on this phone and work offline.',
   },
 } as const;

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { IconTile, Row, Rows, Section } from '../../components/common';
 import { skippedContributions } from '../../domain/finance/goals';
 import { safeToSpend } from '../../domain/finance/safeToSpend';
-import { useIsNarrow } from '../../hooks/useRoom';
 import { useSelect } from '../../hooks/useSelect';
 import { t } from '../../i18n';
 import { useFormats } from '../../i18n/useFormats';
+import { useIsNarrow } from '../../theme/useRoom';
 import { MoneyRow } from './components/MoneyRow';
 import { useBooks } from './useBooks';
 

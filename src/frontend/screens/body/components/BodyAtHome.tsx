@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { IconTile, Row, Rows, Section, Text } from '../../../components/common';
 import { trendOf } from '../../../domain/body/measurements';
-import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
+import { useIsNarrow } from '../../../theme/useRoom';
 import { useBodyWords } from '../useBodyWords';
 
 function LatestWeight(): ReactNode {

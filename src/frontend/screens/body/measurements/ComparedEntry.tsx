@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { Icon, Rows } from '../../../components/common';
 import { SheetRow } from '../../../components/sheets';
 import { type EntryPair, newestEntries } from '../../../domain/body/measurements';
-import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange } from '../../../theme';
+import { useIsNarrow } from '../../../theme/useRoom';
 import { EntrySheet } from './EntrySheet';
 import { Photo } from './Photo';
 

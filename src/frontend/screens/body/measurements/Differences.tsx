@@ -3,8 +3,8 @@ import { HeroCard, IconTile, Row, Rows, Text } from '../../../components/common'
 import type { EntryPair } from '../../../domain/body/measurements';
 import { METRICS } from '../../../domain/body/records';
 import { daysBetween } from '../../../domain/calendar/day';
-import { useIsNarrow } from '../../../hooks/useRoom';
 import { t } from '../../../i18n';
+import { useIsNarrow } from '../../../theme/useRoom';
 import { useBodyWords } from '../useBodyWords';
 
 const DIRECTIONS = ['trending-down', 'remove', 'trending-up'] as const;

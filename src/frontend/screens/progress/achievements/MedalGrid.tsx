@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { unlockedCount } from '../../../application/selectors/achievements';
 import { Section, Text, Touchable, cardLook } from '../../../components/common';
 import type { Achievement } from '../../../domain/progress/catalogue';
-import { useRoomForText } from '../../../hooks/useRoom';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { extent, space, tone } from '../../../theme';
+import { useRoomForText } from '../../../theme/useRoom';
 import { Medal } from '../components/Medal';
 import { type OpenAchievement, useAchievement } from './useAchievement';
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { thisWeeksChallenge, todaysGoal, todaysXp } from '../../../application/selectors/rewards';
 import { Icon, ProgressBar, Text, Touchable, cardLook } from '../../../components/common';
-import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, space } from '../../../theme';
+import { useIsNarrow } from '../../../theme/useRoom';
 import { challengeWords } from '../challengeWords';
 import { TapArea } from './TapArea';
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { levelOf } from '../../../application/selectors/rewards';
 import { HeroCard, Icon, Text, Touchable } from '../../../components/common';
 import { respectOf } from '../../../domain/progress/respect';
-import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, extent } from '../../../theme';
+import { useIsNarrow } from '../../../theme/useRoom';
 import { LevelBar } from './LevelBar';
 import { TapArea } from './TapArea';
 

@@ -5,12 +5,12 @@ import { Divider, HeroCard, Text } from '../../../components/common';
 import { Mark } from '../../../components/common/Mark';
 import { respectOf } from '../../../domain/progress/respect';
 import { totalXp } from '../../../domain/xp/ledger';
-import { useIsNarrow } from '../../../hooks/useRoom';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, radius, space, tone } from '../../../theme';
+import { useIsNarrow } from '../../../theme/useRoom';
 
 const FIGURES = ['level', 'xp', 'respect'] as const;
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, SearchField } from '../../../components/common';
 import { ChipChoice } from '../../../components/form/ChipChoice';
 import type { BoardFilter } from '../../../domain/tasks/columns';
-import { useRoomForText } from '../../../hooks/useRoom';
 import { t } from '../../../i18n';
 import { arrange, space } from '../../../theme';
+import { useRoomForText } from '../../../theme/useRoom';
 
 const CHOICES = [null, 'high', 'medium', 'low'] as const;
 const ROOM_FOR_FLAGS = 385;

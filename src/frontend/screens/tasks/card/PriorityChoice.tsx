@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Section, Text, Touchable, cardLook } from '../../../components/common';
 import { PRIORITIES, type Task } from '../../../domain/tasks/task';
 import { XP_FOR } from '../../../domain/xp/ledger';
-import { useIsNarrow } from '../../../hooks/useRoom';
 import { useSend } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, space, tone } from '../../../theme';
+import { useIsNarrow } from '../../../theme/useRoom';
 
 export function PriorityChoice({ id, priority: chosen }: Pick<Task, 'id' | 'priority'>): ReactNode {
   const send = useSend();

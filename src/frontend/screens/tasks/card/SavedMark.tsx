@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Text } from '../../../components/common';
-import { useIsNarrow } from '../../../hooks/useRoom';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import { arrange } from '../../../theme';
+import { useIsNarrow } from '../../../theme/useRoom';
 
 const MARKS = {
   saved: { name: 'checkmark-circle', color: 'good' },

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { extent } from '../theme';
+import { extent } from './measure';
 
 /** The content column's width as text finds it: large system fonts make it narrower. */
 export function useRoomForText(): number {
