@@ -5,7 +5,7 @@ import { useIsNarrow } from '../../theme/useRoom';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** Marks it as a place to drop what is being dragged. */
