@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { type Lettering, type Tone, arrange, space } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -26,6 +26,9 @@ export interface RowProps extends Partial<Omit<TouchableProps, 'children' | 'sty
   after?: ReactNode;
 }
 
+// From this font scale, words at the right would leave the title no room for its own.
+const STACKS_FROM = 1.4;
+
 export function Row(props: RowProps): ReactNode {
   const {
     title,
@@ -44,6 +47,12 @@ export function Row(props: RowProps): ReactNode {
     ...touch
   } = props;
   const style = [styles.main, Boolean(before) && styles.afterControl, Boolean(after) && styles.beforeControl];
+  const isStacked = useWindowDimensions().fontScale >= STACKS_FROM;
+  const words = typeof value === 'string' && (
+    <Text kind="caption" color="muted" style={!isStacked && styles.value}>
+      {value}
+    </Text>
+  );
   const parts = (
     <>
       {leading ?? (icon && <Icon name={icon} color={titleColor ?? 'muted'} />)}
@@ -56,15 +65,10 @@ export function Row(props: RowProps): ReactNode {
             {detail}
           </Text>
         ) : null}
+        {isStacked && words}
         {below}
       </View>
-      {typeof value === 'string' ? (
-        <Text kind="caption" color="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : (
-        value
-      )}
+      {words ? !isStacked && words : value}
       {chevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { BlockedMember } from '../../../../contract/schemas/members';
 import { BlankSlate, Chip, Row, RowSlice } from '../../../components/common';
 import { Screen } from '../../../components/layout';
+import { useIsNarrow } from '../../../hooks/useRoom';
 import { t } from '../../../i18n';
 import { Initial } from '../components/Initial';
 import { ServerList } from '../components/ServerList';
@@ -13,6 +14,7 @@ import { useServerData } from '../queries/useServerData';
 function BlockedRow({ member }: { member: BlockedMember }): ReactNode {
   const { unblock } = useSafetyActions();
   const isOnline = useOnline();
+  const isNarrow = useIsNarrow();
   const [isBusy, setIsBusy] = useState(false);
 
   async function lift(): Promise<void> {
@@ -23,7 +25,7 @@ function BlockedRow({ member }: { member: BlockedMember }): ReactNode {
 
   return (
     <Row
-      leading={<Initial nickname={member.nickname} />}
+      leading={!isNarrow && <Initial nickname={member.nickname} />}
       title={member.nickname}
       value={
         <Chip

@@ -44,4 +44,4 @@ export function GoalMoveButton({ goal, way }: { goal: FinanceGoal; way: GoalMove
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });
