@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { BlockedMember } from '../../../../contract/schemas/members';
 import { BlankSlate, Chip, Row, RowSlice } from '../../../components/common';
 import { Screen } from '../../../components/layout';
-import { useIsNarrow } from '../../../hooks/useRoom';
+import { useIsNarrow } from '../../../theme/useRoom';
 import { t } from '../../../i18n';
 import { Initial } from '../components/Initial';
 import { ServerList } from '../components/ServerList';
