@@ -150,6 +150,8 @@ test('deleting a card and ticking on Home can both be undone', async ({ page }) 
   await button(page, 'Today').click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'No tasks yet')).toBeVisible();
+  // Throws if the message lies over the plus.
+  await button(page, 'New task').click({ trial: true });
   await button(page, 'Undo').click();
   await tab(page, 'Home').click();
   await checkbox(page, 'Send the portfolio').click();

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { use, useCallback, useDeferredValue, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { State } from '../application/state';
 import { memoLatest } from '../domain/common/memo';
@@ -32,3 +32,7 @@ export function useSelect<Value>(selector: (state: State) => Value): Value {
 }
 
 export const useToday = (): State['today'] => useSelect(({ today }) => today);
+
+/** For figures that only echo a tap made elsewhere: they follow once the tapped control has been drawn. */
+export const useSelectSoon = <Value>(selector: (state: State) => Value): Value =>
+  useDeferredValue(useSelect(selector));

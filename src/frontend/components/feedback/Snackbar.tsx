@@ -25,27 +25,26 @@ export function Snackbar({ besidePlus }: { besidePlus: boolean }): ReactNode {
   const { text, action } = snack;
   const raisedBy = bottom + extent.tabBar + (besidePlus ? space.lg : space.xl);
   return (
-    <KeyboardStickyView
-      offset={{ opened: bottom }}
-      style={[arrange.column, styles.dock, besidePlus && styles.besidePlus, { bottom: raisedBy }]}
-    >
-      <Appear by="rise" role="status" style={[arrange.row, styles.snack, lift.floating]}>
-        <Text kind="label" style={[arrange.fill, styles.text]}>
-          {text}
-        </Text>
-        {action && (
-          <Button
-            small
-            look="quiet"
-            label={action.label}
-            onPress={() => {
-              dismissSnack();
-              action.onPress();
-            }}
-          />
-        )}
-      </Appear>
-    </KeyboardStickyView>
+    <View style={[arrange.column, styles.dock, besidePlus && styles.besidePlus, { bottom: raisedBy }]}>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <Appear by="rise" role="status" style={[arrange.row, styles.snack, lift.floating]}>
+          <Text kind="label" style={[arrange.fill, styles.text]}>
+            {text}
+          </Text>
+          {action && (
+            <Button
+              small
+              look="quiet"
+              label={action.label}
+              onPress={() => {
+                dismissSnack();
+                action.onPress();
+              }}
+            />
+          )}
+        </Appear>
+      </KeyboardStickyView>
+    </View>
   );
 }
 
@@ -62,7 +61,13 @@ export function SnackInSheet(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
+  dock: {
+    position: 'absolute',
+    top: 0,
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.gutter,
+    pointerEvents: 'box-none',
+  },
   inSheet: { paddingHorizontal: space.gutter, paddingBottom: space.md },
   besidePlus: { paddingRight: space.gutter + extent.plus + space.md },
   snack: { minHeight: extent.plus, borderRadius: radius.card, backgroundColor: tone.control },

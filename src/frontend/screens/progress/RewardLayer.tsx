@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -8,7 +8,7 @@ import { RisingXp } from './components/RisingXp';
 import { type RewardFeed, createRewardFeed } from './rewardFeed';
 
 function Celebrations({ feed }: { feed: RewardFeed }): ReactNode {
-  const { gain, cheers } = useStore(feed.showing);
+  const { gain, cheers } = useDeferredValue(useStore(feed.showing));
   const [cheer] = cheers;
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>

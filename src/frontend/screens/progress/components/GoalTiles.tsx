@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { thisWeeksChallenge, todaysGoal, todaysXp } from '../../../application/selectors/rewards';
 import { Icon, ProgressBar, Text, Touchable, cardLook } from '../../../components/common';
-import { useSelect } from '../../../hooks/useSelect';
+import { useSelectSoon } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, space } from '../../../theme';
@@ -48,15 +48,15 @@ function GoalTile({ name, caption = name, value, max, outOf, opens }: GoalTilePr
 
 function DailyGoalTile(): ReactNode {
   const formats = useFormats();
-  const xp = useSelect(todaysXp);
-  const goal = useSelect(todaysGoal);
+  const xp = useSelectSoon(todaysXp);
+  const goal = useSelectSoon(todaysGoal);
   const outOf = t('progress.ofGoal', { goal: formats.number(goal) });
   return <GoalTile name={t('progress.dailyGoal')} value={xp} max={goal} outOf={outOf} opens="XpHistory" />;
 }
 
 function ChallengeTile(): ReactNode {
   const isNarrow = useIsNarrow();
-  const challenge = useSelect(thisWeeksChallenge);
+  const challenge = useSelectSoon(thisWeeksChallenge);
   if (!challenge) return null;
   return (
     <GoalTile

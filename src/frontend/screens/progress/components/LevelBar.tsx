@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { levelOf } from '../../../application/selectors/rewards';
 import { ProgressBar, Text } from '../../../components/common';
-import { useSelect } from '../../../hooks/useSelect';
+import { useSelectSoon } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange } from '../../../theme';
 
 export function LevelBar(): ReactNode {
   const formats = useFormats();
-  const { level, into, needed } = useSelect(levelOf);
+  const { level, into, needed } = useSelectSoon(levelOf);
   return (
     <>
       {/* A new level gets a new bar, or the old one would be seen draining. */}

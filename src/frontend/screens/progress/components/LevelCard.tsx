@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { levelOf } from '../../../application/selectors/rewards';
 import { HeroCard, Icon, Text, Touchable } from '../../../components/common';
 import { respectOf } from '../../../domain/progress/respect';
-import { useSelect, useToday } from '../../../hooks/useSelect';
+import { useSelectSoon, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange, extent } from '../../../theme';
@@ -16,8 +16,8 @@ export function LevelCard(): ReactNode {
   const navigation = useNavigation();
   const formats = useFormats();
   const today = useToday();
-  const level = useSelect((state) => levelOf(state).level);
-  const respect = useSelect(respectOf);
+  const level = useSelectSoon((state) => levelOf(state).level);
+  const respect = useSelectSoon(respectOf);
   const isCramped = useIsNarrow() && level >= 10;
   const openHistory = (): void => navigation.navigate('XpHistory');
   return (

@@ -16,18 +16,31 @@ const JOURNAL = 'journal';
 // A batch is copied whole into native memory, so ten years of records go in several.
 const DOCUMENTS_IN_A_BATCH = 64;
 
+const inBatches = <Entry>(entries: readonly Entry[]): Entry[][] =>
+  Array.from({ length: Math.ceil(entries.length / DOCUMENTS_IN_A_BATCH) }, (_, index) =>
+    entries.slice(index * DOCUMENTS_IN_A_BATCH, (index + 1) * DOCUMENTS_IN_A_BATCH),
+  );
+
 /** Lays a left-over journal over the documents and writes nothing, so data opens on a full disk too. */
 export async function readGeneration(
   store: KeyValueStore,
   prefix: string,
   keys: readonly string[],
 ): Promise<Documents> {
-  const values = await getAll(store, keys);
-  const documents = readJournal(prefix + JOURNAL, values);
-  for (const key of groupParts(keys).keys()) {
-    const name = key.slice(prefix.length);
-    if (name !== JOURNAL && !documents.has(name)) documents.set(name, parseStored(key, values));
-  }
+  const parts = groupParts(keys);
+  const journalKey = prefix + JOURNAL;
+  const documents = readJournal(journalKey, await getAll(store, parts.get(journalKey) ?? []));
+  const unread = [...parts].filter(([key]) => key !== journalKey && !documents.has(key.slice(prefix.length)));
+  // All are asked for at once, so that one batch is parsed while storage reads the next.
+  await Promise.all(
+    inBatches(unread).map(async (batch) => {
+      const values = await getAll(
+        store,
+        batch.flatMap(([, partKeys]) => partKeys),
+      );
+      for (const [key] of batch) documents.set(key.slice(prefix.length), parseStored(key, values));
+    }),
+  );
   return new Map([...documents].filter(([, value]) => value !== undefined));
 }
 
@@ -65,8 +78,7 @@ export async function openGeneration(
       await removeJournal(store, journalKey, journalParts);
     },
     async fill(documents) {
-      const waiting = [...documents];
-      while (waiting.length > 0) await apply(serialize(new Map(waiting.splice(0, DOCUMENTS_IN_A_BATCH))));
+      for (const batch of inBatches([...documents])) await apply(serialize(new Map(batch)));
     },
   };
 }
