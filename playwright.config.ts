@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { PHONE, chromiumOptions } from './dev/chromium';
 
@@ -7,7 +8,7 @@ const previewUrl = `http://127.0.0.1:${port}`;
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: availableParallelism(),
   reporter: 'dot',
   timeout: 120_000,
   expect: { timeout: 15_000 },
