@@ -2,8 +2,13 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useDeferredValue, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { State } from '../application/state';
-import { memoLatest } from '../domain/common/memo';
+import { memoByIdentity, memoLatest } from '../domain/common/memo';
 import { useRuntime } from './useRuntime';
+
+// Asked once a screen and change, however many rows the screen holds.
+const isInSight = memoByIdentity((screen: { isFocused(): boolean }) =>
+  memoLatest<[State], boolean>(() => screen.isFocused()),
+);
 
 /**
  * Reads from the store, and renders again only when the result differs shallowly.
@@ -17,8 +22,8 @@ export function useSelect<Value>(selector: (state: State) => Value): Value {
   const subscribe = useCallback(
     (onChange: () => void) => {
       const stopWatchingFocus = navigation?.addListener('focus', onChange);
-      const stopWatchingStore = store.subscribe(() => {
-        if (navigation?.isFocused() ?? true) onChange();
+      const stopWatchingStore = store.subscribe((state) => {
+        if (!navigation || isInSight(navigation)(state)) onChange();
       });
       return () => {
         stopWatchingFocus?.();

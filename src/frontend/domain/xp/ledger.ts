@@ -1,6 +1,7 @@
 import type { Day } from '../calendar/day';
 import { monthOf } from '../calendar/month';
-import { type MonthlyRows, appendRow, rowsIn } from '../common/byMonth';
+import { type MonthlyRows, appendRow, rowsIn, sumOverMonths } from '../common/byMonth';
+import { sumOf } from '../common/lists';
 import { memoByIdentity } from '../common/memo';
 
 export const XP_SOURCES = ['task', 'habit', 'focus', 'challenge', 'achievement'] as const;
@@ -45,7 +46,7 @@ function sumTallies(tallies: Iterable<Tally>): Tally {
   return sum;
 }
 
-/** The one pass over a month's events. Every total is built on it. */
+/** One pass over a month's events serves the daily goal, challenges and achievements. */
 export const talliesByDay = memoByIdentity((events: readonly XpEvent[]): ReadonlyMap<Day, Tally> => {
   const days = new Map<Day, Tally>();
   for (const { date, xp, sourceType } of events) {
@@ -71,6 +72,9 @@ export const lifetimeTally = memoByIdentity((ledger: Ledger) =>
 export const tallyOn = (ledger: Ledger, day: Day): Tally =>
   talliesByDay(rowsIn(ledger, monthOf(day))).get(day) ?? blankTally();
 
-export const totalXp = (ledger: Ledger): number => lifetimeTally(ledger).xp;
+const xpIn = memoByIdentity((events: readonly XpEvent[]) => sumOf(events, ({ xp }) => xp));
+
+/** Home needs this at launch, so it does not wait for every month's days to be tallied. */
+export const totalXp = memoByIdentity((ledger: Ledger): number => sumOverMonths(ledger, xpIn));
 
 export const xpOn = (ledger: Ledger, day: Day): number => tallyOn(ledger, day).xp;
