@@ -1,7 +1,9 @@
 import type { Month } from '../../domain/calendar/month';
 import type { ByMonth } from '../../domain/common/byMonth';
+import type { XpEvent } from '../../domain/xp/ledger';
 import { type Documents, UnreadableStore } from '../../services/types/repository';
 import { NO_RECORDS, type Records } from '../state';
+import { type PackedXp, packXp, unpackXp } from './packedXp';
 
 const COLLECTIONS = Object.keys(NO_RECORDS) as (keyof Records)[];
 
@@ -17,8 +19,9 @@ export function changedDocuments(before: Records, after: Records): Documents {
     if (old === current) continue;
     if (isByMonth(old) && isByMonth(current)) {
       for (const month of Object.keys({ ...old.byMonth, ...current.byMonth }) as Month[]) {
-        if (old.byMonth[month] !== current.byMonth[month])
-          changes.set(`${name}/${month}`, current.byMonth[month]);
+        const shard = current.byMonth[month];
+        if (old.byMonth[month] === shard) continue;
+        changes.set(`${name}/${month}`, name === 'xpEvents' && shard ? packXp(shard as XpEvent[]) : shard);
       }
     } else {
       changes.set(name, current);
@@ -47,7 +50,9 @@ export function toRecords(documents: Documents): Records {
     if (!hasShapeOf(NO_RECORDS[name as keyof Records], month !== undefined, value))
       throw new UnreadableStore('damaged', `${key} has the wrong shape.`);
     if (month === undefined) whole[name] = value;
-    else (monthly[name] ??= { byMonth: {} }).byMonth[month] = value;
+    else
+      (monthly[name] ??= { byMonth: {} }).byMonth[month] =
+        name === 'xpEvents' ? unpackXp(value as PackedXp, month as Month) : value;
   }
   return { ...NO_RECORDS, ...whole, ...monthly };
 }

@@ -4,6 +4,7 @@ import { type MonthlyRows, appendRow, rowsIn, sumOverMonths } from '../common/by
 import { sumOf } from '../common/lists';
 import { memoByIdentity } from '../common/memo';
 
+/** Storage names a source by its place here, so a new one goes last. */
 export const XP_SOURCES = ['task', 'habit', 'focus', 'challenge', 'achievement'] as const;
 export type XpSource = (typeof XP_SOURCES)[number];
 
