@@ -3,7 +3,7 @@ import type { ByMonth } from '../../domain/common/byMonth';
 import type { XpEvent } from '../../domain/xp/ledger';
 import { type Documents, UnreadableStore } from '../../services/types/repository';
 import { NO_RECORDS, type Records } from '../state';
-import { type PackedXp, packXp, unpackXp } from './packedXp';
+import { packXp, unpackXp } from './packedXp';
 
 const COLLECTIONS = Object.keys(NO_RECORDS) as (keyof Records)[];
 
@@ -52,7 +52,7 @@ export function toRecords(documents: Documents): Records {
     if (month === undefined) whole[name] = value;
     else
       (monthly[name] ??= { byMonth: {} }).byMonth[month] =
-        name === 'xpEvents' ? unpackXp(value as PackedXp, month as Month) : value;
+        name === 'xpEvents' ? unpackXp(value, month as Month) : value;
   }
   return { ...NO_RECORDS, ...whole, ...monthly };
 }
