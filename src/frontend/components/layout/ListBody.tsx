@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { Keyboard, View } from 'react-native';
 import { arrange } from '../../theme';
 import { useContentPadding } from './Body';
+import { ListCell } from './ListCell';
 
 // Left on, a row added at the top would arrive out of sight.
 export const SHOW_NEW_ROWS = { disabled: true };
@@ -17,6 +18,7 @@ export function ListBody<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
         // The keyboard lies over the list, and would hide the last results of a search.
         onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        CellRendererComponent={ListCell}
         contentContainerStyle={padding}
         {...props}
       />

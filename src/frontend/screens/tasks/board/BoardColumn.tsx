@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Icon, Text, useIsSettled } from '../../../components/common';
 import { useContentPadding } from '../../../components/layout';
 import { SHOW_NEW_ROWS } from '../../../components/layout/ListBody';
+import { ListCell } from '../../../components/layout/ListCell';
 import { insertAt } from '../../../domain/common/lists';
 import { type BoardFilter, columnPage } from '../../../domain/tasks/columns';
 import type { Column, Task } from '../../../domain/tasks/task';
@@ -94,6 +95,7 @@ export function BoardColumn({
           onEndReached={cards.length === limit ? () => setLimit(limit + CARDS_AT_A_TIME) : undefined}
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={SHOW_NEW_ROWS}
+          CellRendererComponent={ListCell}
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={Keyboard.dismiss}
           showsVerticalScrollIndicator={false}
