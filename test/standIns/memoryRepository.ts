@@ -12,7 +12,7 @@ export function createMemoryRepository(): Repository {
   }
 
   return {
-    load: async () => new Map([...texts].map(([name, text]) => [name, JSON.parse(text)])),
+    load: async () => new Map(texts),
     write,
     replace(documents) {
       texts.clear();

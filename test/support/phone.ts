@@ -38,10 +38,14 @@ export async function startPhone({
       toDocuments({ ...NO_RECORDS, ...(typeof records === 'function' ? records(clock) : records) }),
     );
 
+  const lateDamage = [];
+  const open = () => openStore(services, (failure) => lateDamage.push(failure));
+
   const phone = {
+    lateDamage,
     ...services,
     instant,
-    store: await openStore(services),
+    store: await open(),
     get state() {
       return phone.store.getState();
     },
@@ -71,7 +75,7 @@ export async function startPhone({
     async restart(text = undefined) {
       await phone.store.saver.flush();
       if (text) now = instant(text);
-      phone.store = await openStore(services);
+      phone.store = await open();
     },
     addTask(text, details = {}) {
       phone.act('task/begin');

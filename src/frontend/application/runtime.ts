@@ -10,8 +10,11 @@ export interface Runtime {
   stop(): void;
 }
 
-export async function startRuntime(services: Services): Promise<Runtime> {
-  const store = await openStore(services);
+export async function startRuntime(
+  services: Services,
+  onDamage: (failure: unknown) => void,
+): Promise<Runtime> {
+  const store = await openStore(services, onDamage);
   const stopKeepingTime = keepTime(store, services);
   const alerts = syncAlerts(store, services);
   return {

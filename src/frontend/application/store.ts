@@ -1,15 +1,20 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
+import { monthOf } from '../domain/calendar/month';
 import { type Refusal, isRefusal, refuse } from '../domain/common/refusal';
 import type { Services } from '../services/types';
+import { UnreadableStore } from '../services/types/repository';
 import { type Action, type ActionRefusal, isTyping } from './actions';
-import { changedDocuments, toDocuments, toRecords } from './persistence/documents';
+import { openArchive } from './persistence/archive';
+import { toDocuments } from './persistence/documents';
 import { type Saver, createSaver } from './persistence/saver';
 import { catchUp, reduce } from './reducer';
 import { type Rewards, rewardsBetween } from './selectors/rewards';
 import type { Records, Stamp, State } from './state';
 
+type Refused = ActionRefusal | Refusal<'busy'>;
+
 /** `id` is the id of whatever the action created. */
-export type Outcome = { refused?: undefined; state: State; id: string } | ActionRefusal | Refusal<'busy'>;
+export type Outcome = { refused?: undefined; state: State; id: string } | Refused;
 
 export type ActionListener = (after: State, before: State, action: Action) => void;
 
@@ -28,9 +33,26 @@ export type StoreServices = Pick<Services, 'repository' | 'clock' | 'newId'>;
 
 const TYPING_DELAY_MS = 400;
 
-/** Loads the person's records and catches up. Rejects when they cannot be read. */
-export async function openStore({ repository, clock, newId }: StoreServices): Promise<Store> {
-  const stored = toRecords(await repository.load());
+/** The damage has been reported by then, and a throw from a tap would close the app. */
+function reduceUnlessDamaged(state: State, action: Action, stamp: Stamp): State | Refused {
+  try {
+    return reduce(state, action, stamp);
+  } catch (error) {
+    if (error instanceof UnreadableStore) return refuse('busy');
+    throw error;
+  }
+}
+
+/**
+ * Loads the person's records and catches up. Rejects when they cannot be read, and calls `onDamage`
+ * when that shows only later, in a past month.
+ */
+export async function openStore(
+  { repository, clock, newId }: StoreServices,
+  onDamage: (failure: unknown) => void,
+): Promise<Store> {
+  const archive = openArchive(await repository.load(), monthOf(clock.wallClockAt(clock.now()).day), onDamage);
+  const stored = archive.records;
   const saver = createSaver(repository);
   const listeners = new Set<ActionListener>();
   let replacing = false;
@@ -47,7 +69,7 @@ export async function openStore({ repository, clock, newId }: StoreServices): Pr
   }
 
   const { getState, setState, subscribe } = createStore<State>(() => caughtUp(stored));
-  saver.enqueue(changedDocuments(stored, getState()), 0);
+  saver.enqueue(new Map([...archive.newDigests, ...archive.changesBetween(stored, getState())]), 0);
 
   return {
     getState,
@@ -59,10 +81,10 @@ export async function openStore({ repository, clock, newId }: StoreServices): Pr
       if (replacing) return refuse('busy');
       const stamp = stampNow();
       const before = getState();
-      const state = reduce(before, action, stamp);
+      const state = reduceUnlessDamaged(before, action, stamp);
       if (isRefusal(state)) return state;
       if (state !== before) {
-        saver.enqueue(changedDocuments(before, state), isTyping(action) ? TYPING_DELAY_MS : 0);
+        saver.enqueue(archive.changesBetween(before, state), isTyping(action) ? TYPING_DELAY_MS : 0);
         setState(state, true);
         for (const listener of listeners) listener(state, before, action);
       }
@@ -78,6 +100,7 @@ export async function openStore({ repository, clock, newId }: StoreServices): Pr
       replacing = true;
       try {
         await saver.replace(toDocuments(state));
+        archive.forgetDigests();
       } finally {
         replacing = false;
       }

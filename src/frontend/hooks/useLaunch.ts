@@ -11,12 +11,14 @@ export function useLaunch(services: Services): { launch: Launch | undefined; rel
   const [launch, setLaunch] = useState<Launch>();
 
   useEffect(() => {
-    const starting = startRuntime(services).then(
-      (runtime): Launch => ({ runtime: { ...runtime, services } }),
-      (failure: unknown): Launch => ({ failure, wasRetried: attempt > 0 }),
-    );
+    const failed = (failure: unknown): Launch => ({ failure, wasRetried: attempt > 0 });
+    const stop = (): Promise<unknown> => starting.then((ended) => 'runtime' in ended && ended.runtime.stop());
+    const starting = startRuntime(
+      services,
+      (failure) => void stop().then(() => setLaunch(failed(failure))),
+    ).then((runtime): Launch => ({ runtime: { ...runtime, services } }), failed);
     void starting.then(setLaunch);
-    return () => void starting.then((ended) => 'runtime' in ended && ended.runtime.stop());
+    return () => void stop();
   }, [services, attempt]);
 
   return { launch, relaunch: () => setAttempt(attempt + 1) };

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { livedBody } from '../../../dev/states/body';
 import { createStory } from '../../../dev/states/story';
 import { usualPlanFor } from '../../../src/frontend/domain/body/exercises';
-import { newestWorkouts } from '../../../src/frontend/domain/body/history';
 import { BUNDLED_EXERCISES } from '../../../src/frontend/domain/body/library';
 import { BODY_LIMITS, EQUIPMENT, MUSCLE_GROUPS } from '../../../src/frontend/domain/body/records';
+import { latestRows } from '../../../src/frontend/domain/common/byMonth';
 import { explain } from '../../../src/frontend/i18n/explain';
 import { findExercises } from '../../../src/frontend/screens/body/exercises/findExercises';
 import { startPhone } from '../../support/phone';
@@ -48,7 +48,7 @@ describe('the bundled file', () => {
   test('has every exercise of the start states', async () => {
     const { state, clock } = await startPhone();
     const { workoutTemplates, workoutSessions } = livedBody(state, createStory('heavy', clock, 1));
-    expect(newestWorkouts(workoutSessions)).toHaveLength(1500);
+    expect(latestRows(workoutSessions, Infinity)).toHaveLength(1500);
     for (const { exerciseId, name, timed } of workoutTemplates.flatMap(({ items }) => items))
       expect(BUNDLED_EXERCISES.find(({ id }) => id === exerciseId)).toMatchObject({ name, timed });
   });
@@ -130,7 +130,7 @@ describe('a custom exercise', () => {
     phone.act('template/delete', { id: templateId });
     await phone.restart();
     expect(phone.state).toMatchObject({ customExercises: [], workoutTemplates: [] });
-    expect(newestWorkouts(phone.state.workoutSessions)).toMatchObject([
+    expect(latestRows(phone.state.workoutSessions, Infinity)).toMatchObject([
       { name: 'Monday', exercises: [{ name: 'Sled push', sets: [{ weightKg: 100, reps: 10 }] }] },
     ]);
   });

@@ -1,15 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { dailyBests, effortsAt, recordSetIn } from '../../../src/frontend/domain/body/efforts';
 import {
-  dailyBests,
-  effortsAt,
   liftedKg,
-  newestWorkouts,
-  recordSetIn,
   secondsTrained,
   setsDone,
   workoutsInWeek,
 } from '../../../src/frontend/domain/body/history';
+import { latestRows } from '../../../src/frontend/domain/common/byMonth';
 import { expectedSets, setsPlanned } from '../../../src/frontend/domain/body/liveWorkout';
 import { ZONES, startPhone } from '../../support/phone';
 import { ENGLISH, logSet, planned, startWith, switchUnits, train } from './gym';
@@ -17,7 +15,7 @@ import { ENGLISH, logSet, planned, startWith, switchUnits, train } from './gym';
 const BENCH = planned('Bench');
 const inHand = ({ state: { liveWorkout } }) => liveWorkout.exercises[liveWorkout.current];
 const offers = (phone) => expectedSets(inHand(phone)).map(({ weightKg, reps }) => `${weightKg}x${reps}`);
-const pastOf = (phone) => newestWorkouts(phone.state.workoutSessions);
+const pastOf = (phone) => latestRows(phone.state.workoutSessions, Infinity);
 
 test.each([
   [{ name: ' ' }, 'required'],

@@ -1,10 +1,6 @@
 import { expect, test } from 'vitest';
-import {
-  focusEver,
-  focusInWeek,
-  focusOnDay,
-  latestSessions,
-} from '../../../src/frontend/domain/focus/statistics';
+import { latestRows } from '../../../src/frontend/domain/common/byMonth';
+import { focusEver, focusInWeek, focusOnDay } from '../../../src/frontend/domain/focus/statistics';
 import { ZONES, startPhone } from '../../support/phone';
 
 function work(phone, minutes) {
@@ -27,5 +23,5 @@ test.each(ZONES)('work across midnight stays in the day, week and month it began
   expect(focusInWeek(all, '2027-01-25').completedCount).toBe(2);
   expect(focusInWeek(all, '2027-02-01')).toEqual({ seconds: 600, completedCount: 0 });
   expect(focusEver(all)).toEqual({ seconds: 3600, completedCount: 2 });
-  expect(latestSessions(all, 2).map(({ time }) => time)).toEqual(['00:15', '23:50']);
+  expect(latestRows(all, 2).map(({ time }) => time)).toEqual(['00:15', '23:50']);
 });

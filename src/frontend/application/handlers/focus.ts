@@ -1,7 +1,6 @@
 import { MS_IN_MINUTE } from '../../domain/calendar/wallClock';
-import { appendRow } from '../../domain/common/byMonth';
+import { appendRow, latestRows } from '../../domain/common/byMonth';
 import { type Refusal, isRefusal } from '../../domain/common/refusal';
-import { latestSessions } from '../../domain/focus/statistics';
 import {
   type ActivePhase,
   FOCUS_RANGES,
@@ -66,7 +65,7 @@ const NIGHTS_REST_MS = 5 * 60 * MS_IN_MINUTE;
 function restOvernight(state: State, { now, today }: Stamp): State {
   const { focusTimer, focusSessions } = state;
   if (focusTimer.active || focusTimer.cyclesDone === 0) return state;
-  const [latest] = latestSessions(focusSessions, 1);
+  const [latest] = latestRows(focusSessions, 1);
   if (latest && (latest.date === today || now - latest.startedAt < NIGHTS_REST_MS)) return state;
   return { ...state, focusTimer: { ...focusTimer, cyclesDone: 0 } };
 }

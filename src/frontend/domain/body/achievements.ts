@@ -1,17 +1,16 @@
 import { countRows, sumOverMonths } from '../common/byMonth';
-import { sumOf } from '../common/lists';
 import { memoByIdentity } from '../common/memo';
 import type { AchievementRule } from '../progress/achievement';
-import { setsDone } from './history';
-import type { BodyRecords, Measurement, WorkoutSession } from './records';
+import { workoutDigest } from './efforts';
+import type { BodyRecords, Measurement } from './records';
 
 const daysMeasuredIn = memoByIdentity(
   (month: readonly Measurement[]) => new Set(month.map(({ date }) => date)).size,
 );
-const setsIn = memoByIdentity((month: readonly WorkoutSession[]) => sumOf(month, setsDone));
 
 const daysMeasured = ({ measurements }: BodyRecords): number => sumOverMonths(measurements, daysMeasuredIn);
-const setsLogged = ({ workoutSessions }: BodyRecords): number => sumOverMonths(workoutSessions, setsIn);
+const setsLogged = ({ workoutSessions }: BodyRecords): number =>
+  sumOverMonths(workoutSessions, (month) => workoutDigest(month).setCount);
 const workoutsFinished = ({ workoutSessions }: BodyRecords): number => countRows(workoutSessions);
 
 export const BODY_ACHIEVEMENTS = [

@@ -1,15 +1,24 @@
 import { MS_IN_MINUTE } from '../calendar/wallClock';
 import { sumOf } from '../common/lists';
-import { type WorkoutHistory, bestSetOf, effortsAt } from './history';
+import { bestSetOf, latestEffortAt } from './efforts';
+import type { WorkoutHistory } from './history';
 import type { LiveExercise, LiveWorkout, LoggedSet, TemplateItem, WorkoutSession } from './records';
 
 type Plan = Omit<TemplateItem, 'id'>;
 
+export function latestBestSet(
+  history: WorkoutHistory,
+  exerciseId: string,
+  timed: boolean,
+): LoggedSet | undefined {
+  const latest = latestEffortAt(history, exerciseId, timed);
+  return latest && bestSetOf([latest]);
+}
+
 /** The last go at this rep target, so that a heavy day does not fill in a light one. Failing that, the last weight. */
 function offeredFor(history: WorkoutHistory, { exerciseId, timed, reps }: Plan): readonly LoggedSet[] {
-  const efforts = effortsAt(history, exerciseId, timed);
-  const alike = efforts.findLast(({ targetReps }) => targetReps === reps);
-  const latestBest = bestSetOf(efforts.slice(-1));
+  const alike = latestEffortAt(history, exerciseId, timed, reps);
+  const latestBest = latestBestSet(history, exerciseId, timed);
   return alike?.sets ?? (latestBest ? [{ ...latestBest, reps }] : []);
 }
 

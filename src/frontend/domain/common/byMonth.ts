@@ -2,6 +2,7 @@ import type { Day } from '../calendar/day';
 import { type Month, monthOf } from '../calendar/month';
 import { putById } from './lists';
 import { memoByIdentity } from './memo';
+import { isUnread } from './unreadRows';
 
 /**
  * Whatever grows over the years is split by month. A change copies one month, storage writes that
@@ -29,6 +30,16 @@ export const rowsIn = <Row>(table: MonthlyRows<Row>, month: Month): readonly Row
   table.byMonth[month] ?? NO_ROWS;
 
 export const allRows = <Row>(table: MonthlyRows<Row>): Row[] => shardsOf(table).flat();
+
+/** Newest first. Only the months that hold them are read. */
+export function latestRows<Row>(table: MonthlyRows<Row>, count: number): Row[] {
+  const found: Row[] = [];
+  for (const rows of shardsOf(table).reverse()) {
+    if (found.length >= count) break;
+    found.push(...rows.slice(found.length - count).reverse());
+  }
+  return found;
+}
 
 export const sumOverMonths = <Shard>(table: ByMonth<Shard>, figure: (shard: Shard) => number): number =>
   Object.values<Shard>(table.byMonth).reduce((sum, shard) => sum + figure(shard), 0);
@@ -69,9 +80,15 @@ const indexById = memoByIdentity(
   (rows: readonly { id: string }[]) => new Map(rows.map((row) => [row.id, row])),
 );
 
+/** A row that is asked for was usually just on screen, so the unread months come last. */
+const likeliestFirst = memoByIdentity((table: MonthlyRows<{ id: string }>) => {
+  const newestFirst = shardsOf(table).reverse();
+  return [...newestFirst.filter((rows) => !isUnread(rows)), ...newestFirst.filter(isUnread)];
+});
+
 export function findRow<Row extends { id: string }>(table: MonthlyRows<Row>, id: string): Row | undefined {
-  const month = monthsOf(table).findLast((each) => indexById(rowsIn(table, each)).has(id));
-  return month && (indexById(rowsIn(table, month)).get(id) as Row);
+  const month = likeliestFirst(table).find((rows) => indexById(rows).has(id));
+  return month && (indexById(month).get(id) as Row);
 }
 
 export function groupByMonth<Row>(rows: Iterable<Row>, dayOf: (row: Row) => Day): MonthlyRows<Row> {

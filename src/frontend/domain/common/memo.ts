@@ -1,10 +1,18 @@
+export interface Memo<Key, Value> {
+  (key: Key): Value;
+  /** Takes a result that is already known, so that it is never computed. */
+  remember(key: Key, value: Value): void;
+}
+
 /** Caches a result for as long as its immutable argument lives. */
-export function memoByIdentity<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+export function memoByIdentity<Key extends object, Value>(compute: (key: Key) => Value): Memo<Key, Value> {
   const cache = new WeakMap<Key, Value>();
-  return (key) => {
+  function recall(key: Key): Value {
     if (!cache.has(key)) cache.set(key, compute(key));
     return cache.get(key) as Value;
-  };
+  }
+  recall.remember = (key: Key, value: Value): void => void cache.set(key, value);
+  return recall;
 }
 
 export const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>

@@ -1,12 +1,7 @@
 import { countRows, sumOverMonths } from '../common/byMonth';
-import { memoByIdentity } from '../common/memo';
 import type { AchievementRule } from '../progress/achievement';
-import type { FinanceRecords, Transaction } from './records';
-import { netFlow } from './totals';
-
-const contributionsIn = memoByIdentity(
-  (rows: readonly Transaction[]) => rows.filter(({ toGoalId }) => toGoalId).length,
-);
+import type { FinanceRecords } from './records';
+import { moneyDigest, netFlow } from './totals';
 
 /** A goal that was typed in as already full was not saved for. */
 const goalsReached = ({ financeGoals, transactions }: FinanceRecords): number =>
@@ -32,7 +27,7 @@ export const FINANCE_ACHIEVEMENTS = [
     code: 'contributions12',
     icon: 'trending-up',
     target: 12,
-    measure: ({ transactions }) => sumOverMonths(transactions, contributionsIn),
+    measure: ({ transactions }) => sumOverMonths(transactions, (rows) => moneyDigest(rows).contributionCount),
   },
   { code: 'savingsGoalReached', icon: 'flag', target: 1, measure: goalsReached },
 ] as const satisfies readonly AchievementRule<FinanceRecords>[];

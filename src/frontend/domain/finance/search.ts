@@ -1,15 +1,15 @@
 import type { Month } from '../calendar/month';
 import { monthsOf, rowsIn } from '../common/byMonth';
-import { memoByIdentity, memoLatest } from '../common/memo';
+import { memoLatest } from '../common/memo';
 import { decimalsOf } from '../money/money';
-import { matcherFor, searchable } from '../text/typedText';
+import { rowSearch } from '../text/rowSearch';
 import { categoryOf } from './categories';
 import { newestFirst } from './history';
 import type { Books, Transaction } from './records';
 import { endNames } from './transfers';
 
 /** The words that find a transaction: its category, note, accounts, goal and amount. */
-const wordsFor = memoLatest(
+const searchFor = memoLatest(
   (
     accounts: Books['accounts'],
     financeGoals: Books['financeGoals'],
@@ -17,11 +17,10 @@ const wordsFor = memoLatest(
     currency: string,
   ) => {
     const decimals = decimalsOf(currency);
-    return memoByIdentity((row: Transaction): string => {
+    return rowSearch((row: Transaction) => {
       const names = Object.values(endNames({ accounts, financeGoals }, row));
       const amount = (row.amount / 10 ** decimals).toFixed(decimals);
-      const words = [categoryOf({ envelopes }, row), row.note, ...names, amount, amount.replace('.', ',')];
-      return searchable(words.join(' '));
+      return [categoryOf({ envelopes }, row), row.note, ...names, amount, amount.replace('.', ',')];
     });
   },
 );
@@ -34,19 +33,20 @@ interface TransactionSearch {
   limit: number;
 }
 
-/** Newest first. It stops at the limit, so ten years of records cost no more than one. */
-export function findTransactions(
+/** Each month's matches, newest first, until the limit is reached. */
+export function* searchTransactions(
   books: Books,
   { query, month, currency, limit }: TransactionSearch,
-): Transaction[] {
-  const wordsOf = wordsFor(books.accounts, books.financeGoals, books.envelopes, currency);
-  const matches = query.trim() === '' ? undefined : matcherFor(query);
-  const found: Transaction[] = [];
+): Generator<readonly Transaction[]> {
+  const search = searchFor(books.accounts, books.financeGoals, books.envelopes, currency);
+  let room = limit;
   for (const each of month ? [month] : [...monthsOf(books.transactions)].reverse()) {
-    for (const row of newestFirst(rowsIn(books.transactions, each))) {
-      if (!matches || matches(wordsOf(row))) found.push(row);
-      if (found.length === limit) return found;
-    }
+    const found = search(newestFirst(rowsIn(books.transactions, each)), query).slice(0, room);
+    yield found;
+    room -= found.length;
+    if (room === 0) return;
   }
-  return found;
 }
+
+export const findTransactions = (books: Books, search: TransactionSearch): Transaction[] =>
+  [...searchTransactions(books, search)].flat();

@@ -21,7 +21,12 @@ function addTo(totals: Totals, key: string | undefined, amount: Money): void {
 const budgetMonthOf = ({ date, bill }: Transaction): Month =>
   bill && bill.month > monthOf(date) ? bill.month : monthOf(date);
 
-const totalsOfMonth = memoByIdentity((rows: readonly Transaction[]): Totals => {
+interface MoneyDigest {
+  totals: readonly (readonly [key: string, amount: Money])[];
+  contributionCount: number;
+}
+
+export const moneyDigest = memoByIdentity((rows: readonly Transaction[]): MoneyDigest => {
   const totals: Totals = new Map();
   for (const row of rows) {
     const { amount, envelopeId, bill } = row;
@@ -31,13 +36,13 @@ const totalsOfMonth = memoByIdentity((rows: readonly Transaction[]): Totals => {
     addTo(totals, envelopeId && inMonth(envelopeId, budgetMonthOf(row)), amount);
     addTo(totals, bill && inMonth(bill.id, bill.month), amount);
   }
-  return totals;
+  return { totals: [...totals], contributionCount: rows.filter(({ toGoalId }) => toGoalId).length };
 });
 
 const totalsOf = memoByIdentity((transactions: Transactions): Totals => {
   const totals: Totals = new Map();
   for (const rows of shardsOf(transactions))
-    totalsOfMonth(rows).forEach((amount, key) => addTo(totals, key, amount));
+    for (const [key, amount] of moneyDigest(rows).totals) addTo(totals, key, amount);
   return totals;
 });
 

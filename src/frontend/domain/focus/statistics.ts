@@ -1,7 +1,8 @@
 import type { Day } from '../calendar/day';
 import { monthOf } from '../calendar/month';
 import { daysOfWeek } from '../calendar/spans';
-import { type MonthlyRows, monthsOf, rowsIn, shardsOf } from '../common/byMonth';
+import { type MonthlyRows, rowsIn, shardsOf } from '../common/byMonth';
+import { sumOf } from '../common/lists';
 import { memoByIdentity } from '../common/memo';
 import type { FocusSession } from './timer';
 
@@ -23,7 +24,18 @@ const plus = (a: FocusTotal, b: FocusTotal): FocusTotal => ({
 const withSession = (total: FocusTotal, { actualSec, completed }: FocusSession): FocusTotal =>
   plus(total, { seconds: actualSec, completedCount: Number(completed) });
 
-export const totalOf = memoByIdentity((rows: readonly FocusSession[]) => rows.reduce(withSession, NO_FOCUS));
+export const totalOf = (rows: readonly FocusSession[]): FocusTotal => rows.reduce(withSession, NO_FOCUS);
+
+interface FocusDigest extends FocusTotal {
+  completedSeconds: number;
+  taskIds: readonly string[];
+}
+
+export const focusDigest = memoByIdentity((rows: readonly FocusSession[]): FocusDigest => ({
+  ...totalOf(rows),
+  completedSeconds: sumOf(rows, ({ completed, actualSec }) => (completed ? actualSec : 0)),
+  taskIds: [...new Set(rows.flatMap(({ taskId }) => taskId ?? []))],
+}));
 
 const totalsByDay = memoByIdentity((rows: readonly FocusSession[]) => {
   const totals = new Map<Day, FocusTotal>();
@@ -38,18 +50,4 @@ export const focusOnDay = (all: Sessions, day: Day): FocusTotal =>
 export const focusInWeek = (all: Sessions, monday: Day): FocusTotal =>
   daysOfWeek(monday).reduce((total, day) => plus(total, focusOnDay(all, day)), NO_FOCUS);
 
-export const focusEver = (all: Sessions): FocusTotal => shardsOf(all).map(totalOf).reduce(plus, NO_FOCUS);
-
-/** Newest first. Only the months that hold them are read. */
-export function latestSessions(all: Sessions, count: number): FocusSession[] {
-  const found: FocusSession[] = [];
-  for (const month of [...monthsOf(all)].reverse()) {
-    if (found.length >= count) break;
-    found.push(
-      ...rowsIn(all, month)
-        .slice(found.length - count)
-        .reverse(),
-    );
-  }
-  return found;
-}
+export const focusEver = (all: Sessions): FocusTotal => shardsOf(all).map(focusDigest).reduce(plus, NO_FOCUS);

@@ -1,6 +1,6 @@
 import { type Day, type Weekday, dayOfMonth, weekdayOf } from '../calendar/day';
 import { type Month, addMonths, daysInMonth, firstDayOf, monthOf } from '../calendar/month';
-import { memoByIdentity } from '../common/memo';
+import { memoLatest } from '../common/memo';
 import { type Habit, startOf } from './habit';
 import { type DayBits, type HabitLogs, bitOf, ticksIn } from './logs';
 
@@ -60,26 +60,30 @@ function advance({ streak, best, strength }: Standing, counted: DayBits, ticks: 
   return { streak, best, strength };
 }
 
-interface MonthStep {
-  before: Standing;
-  ticks: DayBits;
-  after: Standing;
+type KnownStandings = (logs: HabitLogs) => WeakMap<Habit, Standing>;
+
+/** Kept until a month before `end` changes, so that a tick of today goes over no earlier month. */
+function keptWhileUnchanged(end: Month): KnownStandings {
+  const sharedBy = memoLatest<unknown[], WeakMap<Habit, Standing>>(() => new WeakMap());
+  return memoLatest(({ byMonth }) =>
+    sharedBy(
+      ...Object.entries(byMonth)
+        .filter(([month]) => month < end)
+        .flat(),
+    ),
+  );
 }
 
-const knownSteps = memoByIdentity<Habit, Map<Month, MonthStep>>(() => new Map());
+const knownBefore: Record<Month, KnownStandings> = {};
 
 function standingBefore(habit: Habit, logs: HabitLogs, end: Month): Standing {
-  const steps = knownSteps(habit);
-  let standing = NO_STANDING;
-  for (let month = monthOf(startOf(habit)); month < end; month = shapeOf(month).next) {
-    const ticks = ticksIn(logs, habit.id, month);
-    let step = steps.get(month);
-    if (step?.before !== standing || step.ticks !== ticks) {
-      step = { before: standing, ticks, after: advance(standing, scheduledIn(habit, month), ticks) };
-      steps.set(month, step);
-    }
-    standing = step.after;
-  }
+  const known = (knownBefore[end] ??= keptWhileUnchanged(end))(logs);
+  let standing = known.get(habit);
+  if (standing) return standing;
+  standing = NO_STANDING;
+  for (let month = monthOf(startOf(habit)); month < end; month = shapeOf(month).next)
+    standing = advance(standing, scheduledIn(habit, month), ticksIn(logs, habit.id, month));
+  known.set(habit, standing);
   return standing;
 }
 

@@ -1,13 +1,12 @@
 import { sumOverMonths } from '../common/byMonth';
-import { sumOf } from '../common/lists';
 import { memoByIdentity, memoLatest } from '../common/memo';
 import type { Day } from '../calendar/day';
-import type { FocusSession } from '../focus/timer';
+import { focusDigest } from '../focus/statistics';
 import type { Habit } from '../habits/habit';
 import type { HabitLogs } from '../habits/logs';
 import { standingOn } from '../habits/standing';
 import { type DailyGoal, goalOn } from '../profile/profile';
-import { type Tally, type XpEvent, lifetimeTally, talliesByDay, totalXp } from '../xp/ledger';
+import { type Tally, type XpEvent, lifetimeTally, totalXp, xpDigest } from '../xp/ledger';
 import { levelAt } from '../xp/level';
 import { challengesWon } from './challenge';
 import type { ProgressFacts } from './facts';
@@ -36,23 +35,18 @@ export const streakTowards =
       ...standingsOn(habits, habitLogs, today).map(({ best, streak }) => (best >= length ? best : streak)),
     );
 
-const countDays = (counts: (day: Day, tally: Tally) => boolean): ((month: readonly XpEvent[]) => number) =>
-  memoByIdentity((events) => [...talliesByDay(events)].filter(([day, tally]) => counts(day, tally)).length);
-
 const goalDaysUnder = memoByIdentity((goals: readonly DailyGoal[]) =>
-  countDays((day, { xp }) => xp >= goalOn(goals, day)),
+  memoByIdentity(
+    (events: readonly XpEvent[]) =>
+      Object.entries(xpDigest(events).xpByDay).filter(([day, xp]) => xp >= goalOn(goals, day as Day)).length,
+  ),
 );
 
 export const goalDays: Measure = ({ xpEvents, profile }) =>
   sumOverMonths(xpEvents, goalDaysUnder(profile.dailyGoals));
 
-const focusDaysIn = countDays((_, { sessions }) => sessions > 0);
-
-export const focusDays: Measure = ({ xpEvents }) => sumOverMonths(xpEvents, focusDaysIn);
-
-const completedSecondsIn = memoByIdentity((sessions: readonly FocusSession[]) =>
-  sumOf(sessions, ({ completed, actualSec }) => (completed ? actualSec : 0)),
-);
+export const focusDays: Measure = ({ xpEvents }) =>
+  sumOverMonths(xpEvents, (events) => xpDigest(events).focusDays);
 
 export const focusHours: Measure = ({ focusSessions }) =>
-  Math.floor(sumOverMonths(focusSessions, completedSecondsIn) / 3600);
+  Math.floor(sumOverMonths(focusSessions, (rows) => focusDigest(rows).completedSeconds) / 3600);

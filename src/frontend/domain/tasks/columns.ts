@@ -1,8 +1,10 @@
 import type { Day } from '../calendar/day';
 import { findRow, shardsOf } from '../common/byMonth';
+import { findById } from '../common/lists';
 import { memoByIdentity } from '../common/memo';
-import { matcherFor, searchable } from '../text/typedText';
+import { rowSearch } from '../text/rowSearch';
 import { deadlineOrder } from './deadline';
+import { taskDigest } from './digest';
 import type { Column, Priority, Task, Tasks } from './task';
 
 export interface BoardFilter {
@@ -14,17 +16,16 @@ export const NO_FILTER: BoardFilter = { priority: null, query: '' };
 
 const byPosition = (a: Task, b: Task): number => a.position - b.position || (a.id < b.id ? -1 : 1);
 
-const splitByColumn = memoByIdentity((rows: readonly Task[]) => {
-  const columns: Record<Column, Task[]> = { todo: [], doing: [], done: [] };
-  for (const task of rows) columns[task.column].push(task);
-  return columns;
-});
+const search = rowSearch(({ title, notes, checklist }: Task) => [
+  title,
+  notes,
+  ...checklist.map(({ text }) => text),
+]);
 
-const inOrder = memoByIdentity((rows: readonly Task[]): readonly Task[] => [...rows].sort(byPosition));
-
-const searchText = memoByIdentity(({ title, notes, checklist }: Task) =>
-  searchable([title, notes, ...checklist.map(({ text }) => text)].join(' ')),
-);
+/** Each month's matches, newest month first. */
+export function* searchTasks(tasks: Tasks, query: string): Generator<readonly Task[]> {
+  for (const rows of shardsOf(tasks).reverse()) yield search(rows, query);
+}
 
 interface ColumnPage {
   cards: readonly Task[];
@@ -32,27 +33,39 @@ interface ColumnPage {
   total: number;
 }
 
-/** The first cards of a column. A month that starts below the last of them is never merged in. */
+/** The first cards of a column. A month that starts below the last of them is not read. */
 export function columnPage(tasks: Tasks, column: Column, filter = NO_FILTER, limit = Infinity): ColumnPage {
   const { priority, query } = filter;
-  const matches = matcherFor(query);
   let cards: Task[] = [];
   let total = 0;
-  for (const rows of shardsOf(tasks).reverse()) {
-    let month = inOrder(splitByColumn(rows)[column]);
-    if (priority) month = month.filter((task) => task.priority === priority);
-    if (query.trim()) month = month.filter((task) => matches(searchText(task)));
-    total += month.length;
-    const [first] = month;
-    const last = cards[limit - 1];
-    if (!first || (last && byPosition(first, last) > 0)) continue;
-    cards.push(...month);
+  for (const rows of searchTasks(tasks, query)) {
+    const digest = taskDigest(rows)[column];
+    const count = digest?.[priority ?? 'all'];
+    if (!count) continue;
+    total += count;
+    if (digest.top > (cards[limit - 1]?.position ?? Infinity)) continue;
+    cards.push(...rows.filter((task) => task.column === column && (!priority || task.priority === priority)));
     if (cards.length >= limit) cards = cards.sort(byPosition).slice(0, limit);
   }
   return { cards: cards.sort(byPosition), total };
 }
 
-const openIn = memoByIdentity((rows: readonly Task[]) => rows.filter(({ column }) => column !== 'done'));
+/** A column from its top to at least two cards past this one, or past the top when there is none. */
+export function cardsPast(
+  tasks: Tasks,
+  column: Column,
+  id: string | null,
+  filter = NO_FILTER,
+): readonly Task[] {
+  for (let limit = 16; ; limit *= 4) {
+    const { cards, total } = columnPage(tasks, column, filter, limit);
+    if (id === null || limit >= total || findById(cards.slice(0, -2), id)) return cards;
+  }
+}
+
+const openIn = memoByIdentity((rows: readonly Task[]) =>
+  taskDigest(rows).done?.all === rows.length ? [] : rows.filter(({ column }) => column !== 'done'),
+);
 
 export const openTasks = memoByIdentity((tasks: Tasks): readonly Task[] =>
   shardsOf(tasks).flatMap(openIn).sort(byPosition),

@@ -1,7 +1,6 @@
 import type { Day } from '../calendar/day';
 import { monthOf } from '../calendar/month';
-import { type MonthlyRows, appendRow, rowsIn, sumOverMonths } from '../common/byMonth';
-import { sumOf } from '../common/lists';
+import { type MonthlyRows, appendRow, rowsIn } from '../common/byMonth';
 import { memoByIdentity } from '../common/memo';
 
 /** Storage names a source by its place here, so a new one goes last. */
@@ -48,7 +47,7 @@ function sumTallies(tallies: Iterable<Tally>): Tally {
 }
 
 /** One pass over a month's events serves the daily goal, challenges and achievements. */
-export const talliesByDay = memoByIdentity((events: readonly XpEvent[]): ReadonlyMap<Day, Tally> => {
+const talliesByDay = memoByIdentity((events: readonly XpEvent[]): ReadonlyMap<Day, Tally> => {
   const days = new Map<Day, Tally>();
   for (const { date, xp, sourceType } of events) {
     let tally = days.get(date);
@@ -64,18 +63,27 @@ export const talliesByDay = memoByIdentity((events: readonly XpEvent[]): Readonl
   return days;
 });
 
-const monthTally = memoByIdentity((events: readonly XpEvent[]) => sumTallies(talliesByDay(events).values()));
+interface XpDigest extends Tally {
+  xpByDay: Record<Day, number>;
+  focusDays: number;
+}
+
+export const xpDigest = memoByIdentity((events: readonly XpEvent[]): XpDigest => {
+  const days = [...talliesByDay(events)];
+  return {
+    ...sumTallies(talliesByDay(events).values()),
+    xpByDay: Object.fromEntries(days.map(([day, { xp }]) => [day, xp])),
+    focusDays: days.filter(([, { sessions }]) => sessions > 0).length,
+  };
+});
 
 export const lifetimeTally = memoByIdentity((ledger: Ledger) =>
-  sumTallies(Object.values(ledger.byMonth).map(monthTally)),
+  sumTallies(Object.values(ledger.byMonth).map(xpDigest)),
 );
 
 export const tallyOn = (ledger: Ledger, day: Day): Tally =>
   talliesByDay(rowsIn(ledger, monthOf(day))).get(day) ?? blankTally();
 
-const xpIn = memoByIdentity((events: readonly XpEvent[]) => sumOf(events, ({ xp }) => xp));
-
-/** Home needs this at launch, so it does not wait for every month's days to be tallied. */
-export const totalXp = memoByIdentity((ledger: Ledger): number => sumOverMonths(ledger, xpIn));
+export const totalXp = (ledger: Ledger): number => lifetimeTally(ledger).xp;
 
 export const xpOn = (ledger: Ledger, day: Day): number => tallyOn(ledger, day).xp;

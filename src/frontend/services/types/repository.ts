@@ -1,9 +1,12 @@
 /** JSON values by name, such as `profile` or `tasks/2027-01`. In a write, `undefined` removes one. */
 export type Documents = Map<string, unknown>;
 
+/** Each document's JSON by name, not yet parsed. */
+export type StoredTexts = ReadonlyMap<string, string>;
+
 export interface Repository {
-  /** Empty only on a fresh install. Data that cannot be read rejects with `UnreadableStore`. */
-  load(): Promise<Documents>;
+  /** Empty only on a fresh install, and writes nothing. A store that cannot be read rejects. */
+  load(): Promise<StoredTexts>;
   /** Stores all of the changes or none of them, wherever the app is killed. */
   write(changes: Documents): Promise<void>;
   /** Swaps everything for these documents, all or nothing. */
@@ -18,5 +21,13 @@ export class UnreadableStore extends Error {
     detail: string,
   ) {
     super(detail);
+  }
+}
+
+export function parseStored(name: string, text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new UnreadableStore('damaged', `${name} is not valid JSON.`);
   }
 }

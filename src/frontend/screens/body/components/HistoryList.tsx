@@ -10,15 +10,18 @@ interface HistoryListProps<Item> extends PropsWithChildren {
   /** How many there are, in words. */
   count: string;
   rowFor: (record: Item) => ReactNode;
+  onEndReached?: () => void;
 }
 
 /** Its children, and under them a history of any length. */
 export function HistoryList<Item extends { id: string }>(props: HistoryListProps<Item>): ReactNode {
-  const { records, count, rowFor, children } = props;
+  const { records, count, rowFor, onEndReached, children } = props;
   return (
     <ListBody
       data={records}
       keyExtractor={({ id }) => id}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
       ListHeaderComponent={
         <View style={styles.top}>
           {children}

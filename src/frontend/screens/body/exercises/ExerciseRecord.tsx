@@ -2,8 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LineChart } from '../../../components/charts';
 import { HeroCard, Section, Text } from '../../../components/common';
-import { type Effort, bestSetOf, dailyBests, effortsAt, setsDone } from '../../../domain/body/history';
+import {
+  dailyBests,
+  effortsAt,
+  effortsByMonth,
+  latestEffortAt,
+  totalEffortAt,
+} from '../../../domain/body/efforts';
 import type { Exercise } from '../../../domain/body/records';
+import { NO_MONTHS } from '../../../domain/common/byMonth';
+import { usePrepared } from '../../../hooks/usePrepared';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
@@ -15,18 +23,13 @@ import { useBodyWords } from '../useBodyWords';
 import { repsInWords } from '../workoutWords';
 import { kindOf } from './findExercises';
 
-function useEfforts({ id, timed }: Exercise): Effort[] {
-  const history = useSelect(({ workoutSessions }) => workoutSessions);
-  return effortsAt(history, id, timed);
-}
-
 export function ExerciseHero({ exercise }: { exercise: Exercise }): ReactNode {
   const formats = useFormats();
   const words = useBodyWords();
   const today = useToday();
-  const efforts = useEfforts(exercise);
-  const best = bestSetOf(efforts);
-  const latest = efforts.at(-1);
+  const history = useSelect(({ workoutSessions }) => workoutSessions);
+  const { best, setCount } = totalEffortAt(history, exercise.id, exercise.timed);
+  const latest = latestEffortAt(history, exercise.id, exercise.timed);
   return (
     <HeroCard>
       <View style={arrange.spread}>
@@ -42,7 +45,7 @@ export function ExerciseHero({ exercise }: { exercise: Exercise }): ReactNode {
         <HeroFacts
           facts={[
             { label: t('body.exercise.best'), value: words.set(best, exercise.timed) },
-            { label: t('body.set.sets'), value: formats.number(setsDone({ exercises: efforts })) },
+            { label: t('body.set.sets'), value: formats.number(setCount) },
             { label: t('body.exercise.lastDone'), value: formats.date(latest.date, today) },
           ]}
         />
@@ -56,7 +59,10 @@ export function ExerciseChart({ exercise }: { exercise: Exercise }): ReactNode {
   const formats = useFormats();
   const words = useBodyWords();
   const today = useToday();
-  const efforts = useEfforts(exercise);
+  const { id, timed } = exercise;
+  const stored = useSelect(({ workoutSessions }) => workoutSessions);
+  const history = usePrepared(stored, () => effortsByMonth(stored, id, timed), NO_MONTHS);
+  const efforts = effortsAt(history, id, timed);
   if (efforts.length === 0) return null;
 
   const weights = dailyBests(efforts, 'weightKg').map(({ day, value }) => ({

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HeroCard, IconButton, Text } from '../../../components/common';
-import { bestSetOf, effortsAt } from '../../../domain/body/history';
+import { latestBestSet } from '../../../domain/body/liveWorkout';
 import type { LiveExercise, LiveWorkout } from '../../../domain/body/records';
 import { findById } from '../../../domain/common/lists';
 import { useSelect } from '../../../hooks/useSelect';
@@ -16,7 +16,7 @@ import { SetsProgress } from './SetsProgress';
 function LastTime({ exerciseId, timed }: Pick<LiveExercise, 'exerciseId' | 'timed'>): ReactNode {
   const words = useBodyWords();
   const history = useSelect(({ workoutSessions }) => workoutSessions);
-  const best = bestSetOf(effortsAt(history, exerciseId, timed).slice(-1));
+  const best = latestBestSet(history, exerciseId, timed);
   return (
     <Text kind="caption" color="onHero">
       {best ? t('body.live.lastTime', { set: words.set(best, timed) }) : t('body.live.firstTime')}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, HeroCard, Icon, Section, Text } from '../../../components/common';
 import { DeleteButton } from '../../../components/form/DeleteButton';
 import { Body, Screen } from '../../../components/layout';
-import { recordSetIn } from '../../../domain/body/history';
+import { recordSetIn } from '../../../domain/body/efforts';
 import type { PerformedExercise, WorkoutSession } from '../../../domain/body/records';
 import { findRow } from '../../../domain/common/byMonth';
 import { useSend } from '../../../hooks/useRuntime';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { BlankSlate, Button, Section } from '../../../components/common';
 import { Body, PlusButton } from '../../../components/layout';
-import { newestWorkouts } from '../../../domain/body/history';
+import { countRows, latestRows } from '../../../domain/common/byMonth';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { HistoryList } from '../components/HistoryList';
@@ -12,10 +12,14 @@ import { TemplateCard } from './TemplateCard';
 import { WeekCard } from './WeekCard';
 import { WeeksChart } from './WeeksChart';
 
+const WORKOUTS_AT_A_TIME = 60;
+
 export function WorkoutList(): ReactNode {
   const navigation = useNavigation();
   const templates = useSelect(({ workoutTemplates }) => workoutTemplates);
-  const past = newestWorkouts(useSelect(({ workoutSessions }) => workoutSessions));
+  const history = useSelect(({ workoutSessions }) => workoutSessions);
+  const [limit, setLimit] = useState(WORKOUTS_AT_A_TIME);
+  const past = latestRows(history, limit);
   const isUnderWay = useSelect(({ liveWorkout }) => liveWorkout !== null);
   const build = {
     label: t('body.template.empty.action'),
@@ -35,7 +39,8 @@ export function WorkoutList(): ReactNode {
       ) : (
         <HistoryList
           records={past}
-          count={t('body.week.workouts', { count: past.length })}
+          count={t('body.week.workouts', { count: countRows(history) })}
+          onEndReached={past.length === limit ? () => setLimit(limit + WORKOUTS_AT_A_TIME) : undefined}
           rowFor={(session) => <PastWorkoutRow session={session} />}
         >
           {isUnderWay ? <ResumeCard /> : <WeekCard />}

@@ -13,7 +13,7 @@ import { space } from '../../../theme';
 import { useBooks, useMoney } from '../useBooks';
 import { TransactionRow } from './TransactionRow';
 
-const BATCH = 200;
+export const BATCH = 60;
 
 function DayHeading({ day, isTop }: { day: Day; isTop: boolean }): ReactNode {
   const formats = useFormats();

@@ -1,17 +1,19 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Chip, SearchField } from '../../../components/common';
 import { Body, Toolbar } from '../../../components/layout';
 import { SearchSheet } from '../../../components/sheets';
 import type { Month } from '../../../domain/calendar/month';
 import { monthsOf } from '../../../domain/common/byMonth';
+import { searchTransactions } from '../../../domain/finance/search';
+import { usePrepared } from '../../../hooks/usePrepared';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { arrange } from '../../../theme';
 import { NewTransactionButton } from './NewTransactionButton';
 import { NoTransactions } from './NoTransactions';
-import { TransactionList } from './TransactionList';
+import { BATCH, TransactionList } from './TransactionList';
 
 interface MonthFilterProps {
   months: readonly Month[];
@@ -53,7 +55,9 @@ export function TransactionsPage(): ReactNode {
   const months = useSelect(({ transactions }) => monthsOf(transactions));
   const [query, setQuery] = useState('');
   const [month, setMonth] = useState<Month | null>(null);
-  const settledQuery = useDeferredValue(query);
+  const settledQuery = usePrepared(query, (state) =>
+    searchTransactions(state, { query, month, currency: state.profile.currency, limit: BATCH }),
+  );
 
   function showEverything(): void {
     setQuery('');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { taskById } from '../../../application/selectors/tasks';
 import { Row, Rows, Section } from '../../../components/common';
-import { latestSessions } from '../../../domain/focus/statistics';
+import { latestRows } from '../../../domain/common/byMonth';
 import type { FocusSession } from '../../../domain/focus/timer';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
@@ -25,7 +25,7 @@ function SessionRow(session: FocusSession): ReactNode {
 }
 
 export function LatestSessions(): ReactNode {
-  const sessions = useSelect(({ focusSessions }) => latestSessions(focusSessions, SESSIONS_SHOWN));
+  const sessions = useSelect(({ focusSessions }) => latestRows(focusSessions, SESSIONS_SHOWN));
   return (
     <Section title={t('focus.stats.latest')}>
       <Rows>

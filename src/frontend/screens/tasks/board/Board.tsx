@@ -1,8 +1,9 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { BoardFilter } from '../../../domain/tasks/columns';
+import { type BoardFilter, searchTasks } from '../../../domain/tasks/columns';
 import { COLUMNS, type Column, type Task } from '../../../domain/tasks/task';
+import { usePrepared } from '../../../hooks/usePrepared';
 import { arrange } from '../../../theme';
 import { BoardColumn } from './BoardColumn';
 import { ColumnTabs } from './ColumnTabs';
@@ -28,7 +29,7 @@ export function Board({
   onColumnChange,
 }: BoardProps): ReactNode {
   const { surface, drag, finger, gesture } = mechanics;
-  const filter = useDeferredValue(typedFilter);
+  const filter = usePrepared(typedFilter, ({ tasks }) => searchTasks(tasks, typedFilter.query));
   const [taskToMove, setTaskToMove] = useState<Task>();
 
   function chooseColumn(chosen: Column): void {

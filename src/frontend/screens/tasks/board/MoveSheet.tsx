@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { RowProps } from '../../../components/common';
 import { MenuSheet } from '../../../components/sheets';
-import { type BoardFilter, columnPage } from '../../../domain/tasks/columns';
+import { type BoardFilter, cardsPast } from '../../../domain/tasks/columns';
 import { COLUMNS, type Column, type Task } from '../../../domain/tasks/task';
 import { useSend } from '../../../hooks/useRuntime';
 import { useSelect } from '../../../hooks/useSelect';
@@ -24,7 +24,7 @@ export function MoveSheet({
   onClose: () => void;
 }): ReactNode {
   const send = useSend();
-  const cards = useSelect(({ tasks }) => columnPage(tasks, task.column, filter).cards);
+  const cards = useSelect(({ tasks }) => cardsPast(tasks, task.column, task.id, filter));
   const index = cards.findIndex(({ id }) => id === task.id);
   const move = (column: Column, above?: Task): void =>
     void send({ type: 'task/move', id: task.id, column, afterId: above?.id ?? null });

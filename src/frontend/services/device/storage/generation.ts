@@ -1,7 +1,7 @@
-import type { Documents } from '../../types/repository';
+import type { Documents, StoredTexts } from '../../types/repository';
 import { type Change, readJournal, removeJournal, serialize, writeJournal } from './journal';
 import { type KeyValueStore, getAll, removeAll, setAll } from './keyValueStore';
-import { groupParts, parseStored, splitIntoParts } from './parts';
+import { groupParts, joinParts, splitIntoParts } from './parts';
 
 /** One complete copy of the person's data, under one key prefix. */
 export interface Generation {
@@ -26,22 +26,22 @@ export async function readGeneration(
   store: KeyValueStore,
   prefix: string,
   keys: readonly string[],
-): Promise<Documents> {
+): Promise<StoredTexts> {
   const parts = groupParts(keys);
   const journalKey = prefix + JOURNAL;
-  const documents = readJournal(journalKey, await getAll(store, parts.get(journalKey) ?? []));
-  const unread = [...parts].filter(([key]) => key !== journalKey && !documents.has(key.slice(prefix.length)));
-  // All are asked for at once, so that one batch is parsed while storage reads the next.
+  const journal = new Map(readJournal(journalKey, await getAll(store, parts.get(journalKey) ?? [])));
+  const texts = new Map([...journal].filter(([, json]) => json !== ''));
+  const others = [...parts].filter(([key]) => key !== journalKey && !journal.has(key.slice(prefix.length)));
   await Promise.all(
-    inBatches(unread).map(async (batch) => {
+    inBatches(others).map(async (batch) => {
       const values = await getAll(
         store,
         batch.flatMap(([, partKeys]) => partKeys),
       );
-      for (const [key] of batch) documents.set(key.slice(prefix.length), parseStored(key, values));
+      for (const [key] of batch) texts.set(key.slice(prefix.length), joinParts(key, values));
     }),
   );
-  return new Map([...documents].filter(([, value]) => value !== undefined));
+  return texts;
 }
 
 /** Opens the generation for writing, first finishing a write that was cut short. */
@@ -67,7 +67,7 @@ export async function openGeneration(
   }
 
   const leftOver = storedParts.get(journalKey) ?? [];
-  await apply(serialize(readJournal(journalKey, await getAll(store, leftOver))));
+  await apply(readJournal(journalKey, await getAll(store, leftOver)));
   await removeJournal(store, journalKey, leftOver);
 
   return {

@@ -1,6 +1,6 @@
-import { type Documents, UnreadableStore } from '../../types/repository';
+import { type Documents, UnreadableStore, parseStored } from '../../types/repository';
 import { type KeyValueStore, removeAll, setAll } from './keyValueStore';
-import { parseStored, splitIntoParts } from './parts';
+import { joinParts, splitIntoParts } from './parts';
 
 /** A document's JSON, or empty text to remove it. */
 export type Change = [name: string, json: string];
@@ -34,8 +34,8 @@ export async function removeJournal(
 }
 
 /** The changes of a write that was cut short, if there was one. */
-export function readJournal(key: string, values: ReadonlyMap<string, string>): Documents {
-  const entries = values.get(key) ? parseStored(key, values) : [];
-  if (Array.isArray(entries) && entries.every(isJournalEntry)) return new Map(entries);
+export function readJournal(key: string, values: ReadonlyMap<string, string>): Change[] {
+  const entries = values.get(key) ? parseStored(key, joinParts(key, values)) : [];
+  if (Array.isArray(entries) && entries.every(isJournalEntry)) return serialize(new Map(entries));
   throw new UnreadableStore('damaged', `${key} is not a list of changes.`);
 }

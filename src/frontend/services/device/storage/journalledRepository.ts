@@ -1,4 +1,4 @@
-import type { Documents, Repository } from '../../types/repository';
+import type { Documents, Repository, StoredTexts } from '../../types/repository';
 import { type Generation, openGeneration, readGeneration } from './generation';
 import { type KeyValueStore, getEachReadable } from './keyValueStore';
 import {
@@ -34,23 +34,22 @@ export function createJournalledRepository(store: KeyValueStore): Repository {
     abandoned = undefined;
   }
 
-  /** Leftovers only take room, and the next start tries again. */
+  /** Leftovers only take room, and the first write after a start tries again. */
   async function sweepAllBut(live: number, keys: readonly string[]): Promise<void> {
     const others = keys.filter((key) => generationOf(key) !== live);
     await removeGenerations(store, others).catch(() => undefined);
   }
 
-  async function readLive(): Promise<Documents> {
+  async function readLive(): Promise<StoredTexts> {
     const keys = await ownKeys(store);
     const live = await findLiveGeneration(store, keys);
-    const documents = await readGeneration(store, prefixOf(live), keysIn(live, keys));
-    await sweepAllBut(live, keys);
-    return documents;
+    return readGeneration(store, prefixOf(live), keysIn(live, keys));
   }
 
   async function openLive(): Promise<Generation> {
     const keys = await ownKeys(store);
     const live = await findLiveGeneration(store, keys);
+    await sweepAllBut(live, keys);
     if (live !== NO_GENERATION) return openGeneration(store, prefixOf(live), keysIn(live, keys));
     await pointTo(store, 1);
     return openGeneration(store, prefixOf(1), []);

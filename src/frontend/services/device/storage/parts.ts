@@ -1,4 +1,3 @@
-import { UnreadableStore } from '../../types/repository';
 import type { Entry } from './keyValueStore';
 
 // Android cannot read a value past about 2 MB. At 3 bytes a UTF-16 unit, a part stays under 1 MB.
@@ -28,12 +27,8 @@ export function splitIntoParts(key: string, text: string): Entry[] {
   return parts;
 }
 
-export function parseStored(key: string, values: ReadonlyMap<string, string>): unknown {
+export function joinParts(key: string, values: ReadonlyMap<string, string>): string {
   let text = '';
   for (let index = 0; values.has(partKey(key, index)); index += 1) text += values.get(partKey(key, index));
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new UnreadableStore('damaged', `${key} is not valid JSON.`);
-  }
+  return text;
 }

@@ -1,6 +1,5 @@
-import { UnreadableStore } from '../../types/repository';
+import { UnreadableStore, parseStored } from '../../types/repository';
 import { type KeyValueStore, getAll, removeAll, setAll } from './keyValueStore';
-import { parseStored } from './parts';
 
 const STORE_FORMAT = 1;
 const ROOT = 'hardwon/';
@@ -31,7 +30,8 @@ export async function findLiveGeneration(store: KeyValueStore, keys: readonly st
     throw new UnreadableStore('damaged', 'Nothing points to the data.');
   }
   const live = Math.max(...written.map(generationOf));
-  const format = (parseStored(pointerOf(live), pointers) as { format?: number } | null)?.format ?? 0;
+  const pointer = parseStored(pointerOf(live), pointers.get(pointerOf(live)) ?? '');
+  const format = (pointer as { format?: number } | null)?.format ?? 0;
   if (format === STORE_FORMAT) return live;
   throw new UnreadableStore(format > STORE_FORMAT ? 'newer' : 'damaged', `The data has format ${format}.`);
 }
