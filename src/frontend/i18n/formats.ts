@@ -1,7 +1,7 @@
 import { type Day, type Weekday, addDays, daysBetween } from '../domain/calendar/day';
 import { type Month, firstDayOf } from '../domain/calendar/month';
 import { type ClockTime, wallMs } from '../domain/calendar/wallClock';
-import { memoLatest } from '../domain/common/memo';
+import { memoByValue, memoLatest } from '../domain/common/memo';
 import type { Region } from '../services/types/system';
 import { t } from '.';
 
@@ -48,12 +48,7 @@ function dateWriter(locale: string, options: Intl.DateTimeFormatOptions): (utcMs
   const format = memoLatest(
     () => new Intl.DateTimeFormat(inGregorian(locale), { ...options, timeZone: 'UTC' }),
   );
-  const written = new Map<number, string>();
-  return (utcMs) => {
-    const text = written.get(utcMs) ?? format().format(utcMs);
-    written.set(utcMs, text);
-    return text;
-  };
+  return memoByValue((utcMs: number) => format().format(utcMs));
 }
 
 function dayWriter(

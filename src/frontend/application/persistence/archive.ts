@@ -1,4 +1,5 @@
 import type { Month } from '../../domain/calendar/month';
+import { memoByValue } from '../../domain/common/memo';
 import { unreadRows } from '../../domain/common/unreadRows';
 import type { Documents, StoredTexts } from '../../services/types/repository';
 import type { Records } from '../state';
@@ -40,7 +41,11 @@ export function openArchive(
 
     const stored = index.get(name);
     if (stored?.textLength === text.length) {
-      const rows = unreadRows(stored.rowCount, () => readLate(name, text));
+      const rows = unreadRows({
+        count: stored.rowCount,
+        mentions: memoByValue((id) => text.includes(JSON.stringify(id))),
+        read: () => readLate(name, text),
+      });
       digestOf.remember(rows, stored.digest);
       return rows;
     }

@@ -2,7 +2,7 @@ import type { Day } from '../calendar/day';
 import { type Month, monthOf } from '../calendar/month';
 import { putById } from './lists';
 import { memoByIdentity } from './memo';
-import { isUnread } from './unreadRows';
+import { mayHold } from './unreadRows';
 
 /**
  * Whatever grows over the years is split by month. A change copies one month, storage writes that
@@ -80,14 +80,8 @@ const indexById = memoByIdentity(
   (rows: readonly { id: string }[]) => new Map(rows.map((row) => [row.id, row])),
 );
 
-/** A row that is asked for was usually just on screen, so the unread months come last. */
-const likeliestFirst = memoByIdentity((table: MonthlyRows<{ id: string }>) => {
-  const newestFirst = shardsOf(table).reverse();
-  return [...newestFirst.filter((rows) => !isUnread(rows)), ...newestFirst.filter(isUnread)];
-});
-
 export function findRow<Row extends { id: string }>(table: MonthlyRows<Row>, id: string): Row | undefined {
-  const month = likeliestFirst(table).find((rows) => indexById(rows).has(id));
+  const month = shardsOf(table).findLast((rows) => mayHold(rows, id) && indexById(rows).has(id));
   return month && (indexById(month).get(id) as Row);
 }
 

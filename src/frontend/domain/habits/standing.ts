@@ -1,6 +1,6 @@
 import { type Day, type Weekday, dayOfMonth, weekdayOf } from '../calendar/day';
 import { type Month, addMonths, daysInMonth, firstDayOf, monthOf } from '../calendar/month';
-import { memoLatest } from '../common/memo';
+import { memoByValue, memoLatest } from '../common/memo';
 import { type Habit, startOf } from './habit';
 import { type DayBits, type HabitLogs, bitOf, ticksIn } from './logs';
 
@@ -19,17 +19,11 @@ interface MonthShape {
   next: Month;
 }
 
-const shapes = new Map<Month, MonthShape>();
-
-function shapeOf(month: Month): MonthShape {
-  const shape = shapes.get(month) ?? {
-    length: daysInMonth(month),
-    firstWeekday: weekdayOf(firstDayOf(month)),
-    next: addMonths(month, 1),
-  };
-  shapes.set(month, shape);
-  return shape;
-}
+const shapeOf = memoByValue((month: Month): MonthShape => ({
+  length: daysInMonth(month),
+  firstWeekday: weekdayOf(firstDayOf(month)),
+  next: addMonths(month, 1),
+}));
 
 const firstDays = (count: number): DayBits => 2 ** count - 1;
 // The 1st, 8th, 15th, 22nd and 29th.
@@ -60,24 +54,17 @@ function advance({ streak, best, strength }: Standing, counted: DayBits, ticks: 
   return { streak, best, strength };
 }
 
-type KnownStandings = (logs: HabitLogs) => WeakMap<Habit, Standing>;
-
 /** Kept until a month before `end` changes, so that a tick of today goes over no earlier month. */
-function keptWhileUnchanged(end: Month): KnownStandings {
+const knownBefore = memoByValue((end: Month) => {
   const sharedBy = memoLatest<unknown[], WeakMap<Habit, Standing>>(() => new WeakMap());
-  return memoLatest(({ byMonth }) =>
-    sharedBy(
-      ...Object.entries(byMonth)
-        .filter(([month]) => month < end)
-        .flat(),
-    ),
-  );
-}
-
-const knownBefore: Record<Month, KnownStandings> = {};
+  return memoLatest(({ byMonth }: HabitLogs) => {
+    const earlier = Object.entries(byMonth).filter(([month]) => month < end);
+    return sharedBy(...earlier.flat());
+  });
+});
 
 function standingBefore(habit: Habit, logs: HabitLogs, end: Month): Standing {
-  const known = (knownBefore[end] ??= keptWhileUnchanged(end))(logs);
+  const known = knownBefore(end)(logs);
   let standing = known.get(habit);
   if (standing) return standing;
   standing = NO_STANDING;

@@ -1,5 +1,5 @@
 import { MS_IN_MINUTE, wallClockFromMs, wallMs } from '../../domain/calendar/wallClock';
-import { memoLatest } from '../../domain/common/memo';
+import { memoByValue, memoLatest } from '../../domain/common/memo';
 import type { Clock } from '../types/system';
 
 // Every zone changes its offset on a quarter of an hour.
@@ -15,22 +15,16 @@ const offsetsIn = memoLatest((timeZone: string | undefined) => {
     minute: 'numeric',
   } as const;
   const format = new Intl.DateTimeFormat('en-US', { ...digits, hour12: false, timeZone });
-  const known = new Map<number, number>();
 
-  function measure(instant: number): number {
+  const measure = memoByValue((instant: number): number => {
     const [month = 1, day, year = 0, hour = 0, minute] = (format.format(instant).match(/\d+/g) ?? []).map(
       Number,
     );
     // Some engines write midnight as 24.
     return Date.UTC(year, month - 1, day, hour % 24, minute) - instant;
-  }
+  });
 
-  return (instant: number): number => {
-    const quarter = instant - (instant % QUARTER_HOUR);
-    const offset = known.get(quarter) ?? measure(quarter);
-    known.set(quarter, offset);
-    return offset;
-  };
+  return (instant: number): number => measure(instant - (instant % QUARTER_HOUR));
 });
 
 /** Asks for the zone on each reading, because `Date` on Hermes keeps the zone that the app started in. */
