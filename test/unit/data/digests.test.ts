@@ -178,5 +178,7 @@ test('a digest changes only together with its version', async () => {
   const stored = [...(await phone.services.repository.load())].filter(([name]) =>
     name.startsWith('digests/'),
   );
-  expect(Object.fromEntries(stored)).toMatchSnapshot();
+  await expect(stored.map(([, text]) => `${text}\n`).join('')).toMatchFileSnapshot(
+    '../../fixtures/digests.jsonl',
+  );
 });
