@@ -32,7 +32,7 @@ export function RowSlice({
   children,
 }: PropsWithChildren<{ first: boolean; last: boolean }>): ReactNode {
   return (
-    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+    <View style={[styles.slice, first ? styles.first : styles.overlapping, last && styles.last]}>
       {!first && <Divider inset />}
       {children}
     </View>
@@ -44,5 +44,7 @@ const styles = StyleSheet.create({
   inset: { marginHorizontal: space.lg },
   slice: { backgroundColor: tone.card, borderColor: tone.hairline, borderLeftWidth: 1, borderRightWidth: 1 },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  // A list may place a row one point off, which would show as a crack in the card.
+  overlapping: { marginTop: -1, paddingTop: 1 },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

@@ -1,11 +1,11 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import type { Day } from '../../domain/calendar/day';
 import type { DayLine } from '../../domain/calendar/dayLines';
 import { RowSlice } from '../common';
 import { ListBody } from './ListBody';
+import type { LongListProps } from './LongList';
 
-interface DayListProps<Row> extends Omit<FlashListProps<DayLine<Row>>, 'renderItem'> {
+interface DayListProps<Row> extends Omit<LongListProps<DayLine<Row>>, 'renderItem'> {
   headingFor: (day: Day, isTop: boolean) => ReactElement;
   rowFor: (row: Row) => ReactNode;
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowSlice, Section } from '../../../components/common';
 import { ListBody } from '../../../components/layout';
+import { useLater } from '../../../hooks/useLater';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
 
@@ -13,12 +14,13 @@ interface HistoryListProps<Item> extends PropsWithChildren {
   onEndReached?: () => void;
 }
 
-/** Its children, and under them a history of any length. */
+/** Its children, and below the fold a history of any length. */
 export function HistoryList<Item extends { id: string }>(props: HistoryListProps<Item>): ReactNode {
   const { records, count, rowFor, onEndReached, children } = props;
+  const isSettled = useLater(true, { atFirst: false });
   return (
     <ListBody
-      data={records}
+      data={isSettled ? records : []}
       keyExtractor={({ id }) => id}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}

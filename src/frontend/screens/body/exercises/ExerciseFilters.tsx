@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { SearchField } from '../../../components/common';
 import { ChipChoice } from '../../../components/form/ChipChoice';
 import { MUSCLE_GROUPS } from '../../../domain/body/records';
@@ -7,7 +7,7 @@ import type { ExerciseQuery } from './findExercises';
 
 interface ExerciseFiltersProps {
   query: ExerciseQuery;
-  onChange: (query: ExerciseQuery) => void;
+  onChange: Dispatch<SetStateAction<ExerciseQuery>>;
 }
 
 export function ExerciseFilters({ query, onChange }: ExerciseFiltersProps): ReactNode {
@@ -16,7 +16,7 @@ export function ExerciseFilters({ query, onChange }: ExerciseFiltersProps): Reac
       <SearchField
         label={t('body.exercise.search')}
         value={query.text}
-        onChange={(text) => onChange({ ...query, text })}
+        onChange={(text) => onChange((before) => ({ ...before, text }))}
       />
       <ChipChoice
         scrolls
@@ -24,7 +24,7 @@ export function ExerciseFilters({ query, onChange }: ExerciseFiltersProps): Reac
         values={[null, ...MUSCLE_GROUPS]}
         value={query.muscleGroup}
         faceOf={(group) => ({ label: t(group ? `body.muscles.${group}` : 'body.exercise.allMuscles') })}
-        onChange={(muscleGroup) => onChange({ ...query, muscleGroup })}
+        onChange={(muscleGroup) => onChange((before) => ({ ...before, muscleGroup }))}
       />
     </>
   );

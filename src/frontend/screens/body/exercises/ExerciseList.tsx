@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { Loading } from '../../../components/common';
 import { ListBody, PlusButton, Toolbar } from '../../../components/layout';
-import type { Exercise } from '../../../domain/body/records';
 import { t } from '../../../i18n';
 import { ExerciseFilters } from './ExerciseFilters';
 import { ExerciseRow } from './ExerciseRow';
@@ -12,11 +10,8 @@ import { useExerciseSearch } from './useExerciseSearch';
 
 export function ExerciseList(): ReactNode {
   const navigation = useNavigation();
-  const { query, setQuery, found, isLoading } = useExerciseSearch();
-  const list = useRef<FlashListRef<Exercise>>(null);
-  const addExercise = (): void => navigation.navigate('ExerciseEditor', { sought: query });
-
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, found.length]);
+  const { query, setQuery, sought, found, isLoading } = useExerciseSearch();
+  const addExercise = (): void => navigation.navigate('ExerciseEditor', { sought });
 
   return (
     <>
@@ -24,8 +19,8 @@ export function ExerciseList(): ReactNode {
         <ExerciseFilters query={query} onChange={setQuery} />
       </Toolbar>
       <ListBody
-        ref={list}
         data={found}
+        restartsWith={JSON.stringify([sought, found.length])}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={isLoading ? <Loading /> : <NoExerciseFound onCreate={addExercise} />}
         renderItem={({ item }) => (

@@ -24,12 +24,12 @@ interface ExercisePickerProps {
 function PickerSheet({ count, onAdd, onClose }: ExercisePickerProps & { onClose: () => void }): ReactNode {
   const navigation = useNavigation();
   const isInFront = useIsFocused();
-  const { query, setQuery, found, isLoading } = useExerciseSearch();
+  const { query, setQuery, sought, found, isLoading } = useExerciseSearch();
   const list = useRef<FlatList<Exercise>>(null);
   const [chosen, setChosen] = useState<readonly Exercise[]>([]);
   const tooMany = checkRoomFor(count + chosen.length);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, found.length]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [sought, found.length]);
 
   // It steps aside for the exercise editor, and comes back with the same search and ticks.
   if (!isInFront) return null;
@@ -46,9 +46,7 @@ function PickerSheet({ count, onAdd, onClose }: ExercisePickerProps & { onClose:
       />
     </>
   );
-  const noMatch = (
-    <NoExerciseFound onCreate={() => navigation.navigate('ExerciseEditor', { sought: query })} />
-  );
+  const noMatch = <NoExerciseFound onCreate={() => navigation.navigate('ExerciseEditor', { sought })} />;
   return (
     <Sheet holdsList title={t('body.template.addExercises')} footer={footer} onClose={onClose}>
       <View style={arrange.stack}>

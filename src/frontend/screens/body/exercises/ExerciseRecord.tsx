@@ -11,7 +11,7 @@ import {
 } from '../../../domain/body/efforts';
 import type { Exercise } from '../../../domain/body/records';
 import { NO_MONTHS } from '../../../domain/common/byMonth';
-import { usePrepared } from '../../../hooks/usePrepared';
+import { useLater } from '../../../hooks/useLater';
 import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
@@ -61,7 +61,7 @@ export function ExerciseChart({ exercise }: { exercise: Exercise }): ReactNode {
   const today = useToday();
   const { id, timed } = exercise;
   const stored = useSelect(({ workoutSessions }) => workoutSessions);
-  const history = usePrepared(stored, () => effortsByMonth(stored, id, timed), NO_MONTHS);
+  const history = useLater(stored, { atFirst: NO_MONTHS, prepare: () => effortsByMonth(stored, id, timed) });
   const efforts = effortsAt(history, id, timed);
   if (efforts.length === 0) return null;
 

@@ -37,16 +37,19 @@ interface TransactionListProps {
 export function TransactionList({ query, month, onShowEverything }: TransactionListProps): ReactNode {
   const books = useBooks();
   const { currency } = useMoney();
-  const [limit, setLimit] = useState(BATCH);
+  const filter = `${month} ${query}`;
+  const [scrolled, setScrolled] = useState({ filter, limit: BATCH });
+  const limit = scrolled.filter === filter ? scrolled.limit : BATCH;
   const found = findTransactions(books, { query, month, currency, limit });
   return (
     <DayList
       data={underDays(found)}
+      restartsWith={filter}
       headingFor={(day, isTop) => <DayHeading day={day} isTop={isTop} />}
       rowFor={(transaction) => <TransactionRow transaction={transaction} />}
       keyboardDismissMode="on-drag"
       onEndReachedThreshold={3}
-      onEndReached={() => found.length === limit && setLimit(limit + BATCH)}
+      onEndReached={() => found.length === limit && setScrolled({ filter, limit: limit + BATCH })}
       ListEmptyComponent={
         <BlankSlate
           icon="search"

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, memo } from 'react';
 import { type IconName, IconTile } from '../../../components/common';
 import { categoryOf } from '../../../domain/finance/categories';
 import type { Transaction } from '../../../domain/finance/records';
 import { endNames } from '../../../domain/finance/transfers';
+import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { MoneyRow } from '../components/MoneyRow';
 import { iconForName } from '../iconForName';
-import { useBooks } from '../useBooks';
 
 const INKS = {
   expense: { icon: 'accent', amount: 'text' },
@@ -21,12 +21,16 @@ function iconOf({ type, bill, envelopeId, toAccountId }: Transaction, category: 
   return iconForName(category) ?? (bill ? 'receipt' : envelopeId ? 'mail' : 'pricetag');
 }
 
-export function TransactionRow({ transaction }: { transaction: Transaction }): ReactNode {
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+}: {
+  transaction: Transaction;
+}): ReactNode {
   const navigation = useNavigation();
-  const books = useBooks();
   const { id, type, amount, note } = transaction;
-  const category = categoryOf(books, transaction);
-  const ends = endNames(books, transaction);
+  const named = useSelect(({ envelopes, accounts, financeGoals }) => ({ envelopes, accounts, financeGoals }));
+  const category = categoryOf(named, transaction);
+  const ends = endNames(named, transaction);
   const place = type === 'transfer' ? t('finance.transactions.route', ends) : ends.from;
   return (
     <MoneyRow
@@ -40,4 +44,4 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
       onPress={() => navigation.navigate('TransactionEditor', { id })}
     />
   );
-}
+});

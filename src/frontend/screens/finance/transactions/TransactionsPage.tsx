@@ -6,7 +6,7 @@ import { SearchSheet } from '../../../components/sheets';
 import type { Month } from '../../../domain/calendar/month';
 import { monthsOf } from '../../../domain/common/byMonth';
 import { searchTransactions } from '../../../domain/finance/search';
-import { usePrepared } from '../../../hooks/usePrepared';
+import { useLater } from '../../../hooks/useLater';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
@@ -55,9 +55,10 @@ export function TransactionsPage(): ReactNode {
   const months = useSelect(({ transactions }) => monthsOf(transactions));
   const [query, setQuery] = useState('');
   const [month, setMonth] = useState<Month | null>(null);
-  const settledQuery = usePrepared(query, (state) =>
-    searchTransactions(state, { query, month, currency: state.profile.currency, limit: BATCH }),
-  );
+  const settledQuery = useLater(query, {
+    prepare: (state) =>
+      searchTransactions(state, { query, month, currency: state.profile.currency, limit: BATCH }),
+  });
 
   function showEverything(): void {
     setQuery('');
@@ -80,12 +81,7 @@ export function TransactionsPage(): ReactNode {
               <MonthFilter months={months} value={month} onChoose={setMonth} />
             </View>
           </Toolbar>
-          <TransactionList
-            key={`${month} ${settledQuery}`}
-            query={settledQuery}
-            month={month}
-            onShowEverything={showEverything}
-          />
+          <TransactionList query={settledQuery} month={month} onShowEverything={showEverything} />
         </>
       )}
       <NewTransactionButton />

@@ -3,7 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { BlankSlate } from '../../../components/common';
 import { Body, Screen } from '../../../components/layout';
 import { DayList } from '../../../components/layout/DayList';
+import { countRows } from '../../../domain/common/byMonth';
 import { historyLines } from '../../../domain/xp/history';
+import { useLater } from '../../../hooks/useLater';
 import { useSelect } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { DayHeading } from './DayHeading';
@@ -32,12 +34,13 @@ function NoXpYet(): ReactNode {
 export function XpHistoryScreen(): ReactNode {
   const ledger = useSelect(({ xpEvents }) => xpEvents);
   const [dayCount, setDayCount] = useState(DAYS_A_PAGE);
-  const lines = historyLines(ledger, dayCount);
+  // The summary fills the first screenful.
+  const lines = historyLines(ledger, useLater(true, { atFirst: false }) ? dayCount : 0);
   const showEarlier = (): void =>
     setDayCount(lines.filter(({ kind }) => kind === 'day').length + DAYS_A_PAGE);
   return (
     <Screen title={t('progress.history.title')}>
-      {lines.length === 0 ? (
+      {countRows(ledger) === 0 ? (
         <NoXpYet />
       ) : (
         <DayList

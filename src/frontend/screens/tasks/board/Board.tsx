@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { type BoardFilter, searchTasks } from '../../../domain/tasks/columns';
 import { COLUMNS, type Column, type Task } from '../../../domain/tasks/task';
-import { usePrepared } from '../../../hooks/usePrepared';
+import { useLater } from '../../../hooks/useLater';
 import { arrange } from '../../../theme';
 import { BoardColumn } from './BoardColumn';
 import { ColumnTabs } from './ColumnTabs';
@@ -29,7 +29,7 @@ export function Board({
   onColumnChange,
 }: BoardProps): ReactNode {
   const { surface, drag, finger, gesture } = mechanics;
-  const filter = usePrepared(typedFilter, ({ tasks }) => searchTasks(tasks, typedFilter.query));
+  const filter = useLater(typedFilter, { prepare: ({ tasks }) => searchTasks(tasks, typedFilter.query) });
   const [taskToMove, setTaskToMove] = useState<Task>();
 
   function chooseColumn(chosen: Column): void {
@@ -68,6 +68,7 @@ export function Board({
               <BoardColumn
                 key={each}
                 column={each}
+                isInView={each === column || geometry.showsAllColumns}
                 filter={filter}
                 geometry={geometry}
                 surface={surface}

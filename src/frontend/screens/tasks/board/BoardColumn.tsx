@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, Text, useIsSettled } from '../../../components/common';
+import { BelowFold, Icon, Text } from '../../../components/common';
 import { useContentPadding } from '../../../components/layout';
-import { SHOW_NEW_ROWS } from '../../../components/layout/ListBody';
-import { ListCell } from '../../../components/layout/ListCell';
+import { LongList } from '../../../components/layout/LongList';
 import { insertAt } from '../../../domain/common/lists';
 import { type BoardFilter, columnPage } from '../../../domain/tasks/columns';
 import type { Column, Task } from '../../../domain/tasks/task';
@@ -40,23 +38,16 @@ function withGap(cards: readonly Task[], column: Column, lift: CardLift | null):
   return insertAt(others, others.findIndex(({ id }) => id === lift.to.afterId) + 1, lift.task);
 }
 
-interface BoardColumnProps {
+interface CardsProps {
   column: Column;
+  isInView: boolean;
   filter: BoardFilter;
-  geometry: BoardGeometry;
   surface: BoardSurface;
   drag: BoardDrag;
   onAskToMove: (task: Task) => void;
 }
 
-export function BoardColumn({
-  column,
-  filter,
-  geometry,
-  surface,
-  drag,
-  onAskToMove,
-}: BoardColumnProps): ReactNode {
+function Cards({ column, isInView, filter, surface, drag, onAskToMove }: CardsProps): ReactNode {
   const navigation = useNavigation();
   const { paddingBottom } = useContentPadding();
   const [limit, setLimit] = useState(CARDS_AT_A_TIME);
@@ -64,8 +55,6 @@ export function BoardColumn({
   const lift = useStore(drag.lift, (current) =>
     current?.from.column === column || current?.to.column === column ? current : null,
   );
-  // The board opens on To do, which does not wait for the other two.
-  const isSettled = useIsSettled();
   const liftedId = lift?.task.id;
 
   function open({ id }: Task): void {
@@ -73,35 +62,36 @@ export function BoardColumn({
   }
 
   return (
+    <LongList
+      ref={(list) => surface.attachList(column, list)}
+      isAside={!isInView}
+      data={withGap(cards, column, lift)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <BoardCard task={item} isGap={item.id === liftedId} onOpen={open} onAskToMove={onAskToMove} />
+      )}
+      ListEmptyComponent={
+        <EmptyColumn column={column} isFiltered={filter.priority !== null || filter.query.trim() !== ''} />
+      }
+      onEndReached={cards.length === limit ? () => setLimit(limit + CARDS_AT_A_TIME) : undefined}
+      onEndReachedThreshold={2}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+export function BoardColumn({ geometry, ...props }: CardsProps & { geometry: BoardGeometry }): ReactNode {
+  const { column } = props;
+  const cards = <Cards {...props} />;
+  return (
     <View
       role="group"
       aria-label={t(`tasks.column.${column}`)}
       style={[styles.column, column === 'done' && styles.last, { width: cardWidth(geometry, column) }]}
     >
-      {(isSettled || column === 'todo') && (
-        <FlashList
-          ref={(list) => surface.attachList(column, list)}
-          data={withGap(cards, column, lift)}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <BoardCard task={item} isGap={item.id === liftedId} onOpen={open} onAskToMove={onAskToMove} />
-          )}
-          ListEmptyComponent={
-            <EmptyColumn
-              column={column}
-              isFiltered={filter.priority !== null || filter.query.trim() !== ''}
-            />
-          }
-          onEndReached={cards.length === limit ? () => setLimit(limit + CARDS_AT_A_TIME) : undefined}
-          onEndReachedThreshold={2}
-          maintainVisibleContentPosition={SHOW_NEW_ROWS}
-          CellRendererComponent={ListCell}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={Keyboard.dismiss}
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={{ paddingBottom }}
-        />
-      )}
+      {/* The board opens on To do, which does not wait for the other two. */}
+      {column === 'todo' ? cards : <BelowFold>{cards}</BelowFold>}
     </View>
   );
 }
