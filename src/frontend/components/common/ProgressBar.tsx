@@ -1,11 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { type CSSTransitionProperties, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 import { type Tone, arrange, extent, gradient, motion, radius, tone } from '../../theme';
 
 const THICK = 10;
+// The first few points show as a dot, not as a sliver.
+const SMALLEST_SHARE = 0.035;
 
 function Ghost({ width }: { width: DimensionValue }): ReactNode {
   return (
@@ -26,6 +28,26 @@ function Ghost({ width }: { width: DimensionValue }): ReactNode {
   );
 }
 
+/** It slides in from the left, and its gradient is squeezed into the part that shows, so no frame needs a layout. */
+function Fill({ share, color }: { share: number; color?: Tone }): ReactNode {
+  const glide: CSSTransitionProperties = {
+    transitionProperty: 'transform',
+    transitionDuration: useReducedMotion() ? 0 : motion.slow,
+    transitionTimingFunction: 'ease-out',
+  };
+  const shown = share > 0 ? Math.max(share, SMALLEST_SHARE) : 0;
+  const slide = { transform: [{ translateX: `${100 * (shown - 1)}%` as const }] };
+  return (
+    <Animated.View style={[styles.fill, color && { backgroundColor: tone[color] }, slide, glide]}>
+      {!color && (
+        <Animated.View style={[styles.squeezed, { transform: [{ scaleX: shown || SMALLEST_SHARE }] }, glide]}>
+          <LinearGradient colors={gradient.xp} start={[0, 0]} end={[1, 0]} style={arrange.fill} />
+        </Animated.View>
+      )}
+    </Animated.View>
+  );
+}
+
 interface ProgressBarProps {
   label: string;
   value: number;
@@ -38,9 +60,8 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, value, max, ghostTo, thick, color }: ProgressBarProps): ReactNode {
-  const transitionDuration = useReducedMotion() ? 0 : motion.slow;
   const capped = (amount: number): number => Math.max(0, Math.min(amount, max));
-  const widthOf = (amount: number): DimensionValue => `${max > 0 ? (100 * capped(amount)) / max : 0}%`;
+  const shareOf = (amount: number): number => (max > 0 ? capped(amount) / max : 0);
   return (
     <View
       accessible
@@ -51,27 +72,8 @@ export function ProgressBar({ label, value, max, ghostTo, thick, color }: Progre
       aria-valuenow={capped(value)}
       style={[styles.track, thick && styles.thick]}
     >
-      {ghostTo !== undefined && <Ghost width={widthOf(ghostTo)} />}
-      <Animated.View
-        style={[
-          styles.fill,
-          {
-            width: widthOf(value),
-            // The first few points show as a dot, not as a sliver.
-            minWidth: value > 0 ? THICK : 0,
-            transitionProperty: 'width',
-            transitionDuration,
-            transitionTimingFunction: 'ease-out',
-          },
-        ]}
-      >
-        <LinearGradient
-          colors={color ? [tone[color], tone[color]] : gradient.xp}
-          start={[0, 0]}
-          end={[1, 0]}
-          style={arrange.fill}
-        />
-      </Animated.View>
+      {ghostTo !== undefined && <Ghost width={`${100 * shareOf(ghostTo)}%`} />}
+      <Fill share={shareOf(value)} color={color} />
     </View>
   );
 }
@@ -79,6 +81,13 @@ export function ProgressBar({ label, value, max, ghostTo, thick, color }: Progre
 const styles = StyleSheet.create({
   track: { height: 6, borderRadius: radius.round, backgroundColor: tone.track, overflow: 'hidden' },
   thick: { height: THICK },
-  fill: { position: 'absolute', height: '100%', borderRadius: radius.round, overflow: 'hidden' },
+  fill: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    borderRadius: radius.round,
+    overflow: 'hidden',
+  },
+  squeezed: { flex: 1, transformOrigin: 'right' },
   ghost: { backgroundColor: tone.accentSoft },
 });
