@@ -43,7 +43,7 @@ test('everything typed into a new card is there after a restart, offline', async
   await context.setOffline(false);
   await restartApp(page);
   await openCard(page, 'Weekly shop, High priority, Tomorrow, 0/3');
-  expect(await itemTexts(page)).toEqual(['brown eggs', 'bread', 'milk']);
+  await expect.poll(() => itemTexts(page)).toEqual(['brown eggs', 'bread', 'milk']);
   await expect(button(page, 'Open example.com/list')).toBeVisible();
 });
 

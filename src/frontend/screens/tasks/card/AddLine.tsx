@@ -7,16 +7,17 @@ import { t } from '../../../i18n';
 import { explain } from '../../../i18n/explain';
 import { space } from '../../../theme';
 import { bareField } from './bareField';
+import { useTaskPart } from './useTaskPart';
 
 interface AddLineProps {
   id: string;
-  line?: string;
   itemCount: number;
   onFocus: () => void;
 }
 
-export function AddLine({ id, line = '', itemCount, onFocus }: AddLineProps): ReactNode {
+export function AddLine({ id, itemCount, onFocus }: AddLineProps): ReactNode {
   const send = useSend();
+  const line = useTaskPart(id, ({ unaccepted }) => unaccepted?.line ?? '');
   const [firstLine] = splitLines(line);
 
   function type(text: string): void {

@@ -3,22 +3,20 @@ import { View } from 'react-native';
 import { Banner, ProgressBar, Section, cardLook } from '../../../components/common';
 import { DragList } from '../../../components/drag/DragList';
 import { tickedCount } from '../../../domain/tasks/checklist';
-import type { ChecklistItem } from '../../../domain/tasks/task';
 import { useSend, useServices } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import { AddLine } from './AddLine';
 import { ChecklistRow } from './ChecklistRow';
+import { useTaskPart } from './useTaskPart';
 
 interface ChecklistProps {
   id: string;
-  items: readonly ChecklistItem[];
-  /** What is typed in the add line. */
-  line?: string;
   /** Offered once every item is ticked. */
   onFinish?: () => void;
 }
 
-export function Checklist({ id, items, line, onFinish }: ChecklistProps): ReactNode {
+export function Checklist({ id, onFinish }: ChecklistProps): ReactNode {
+  const items = useTaskPart(id, ({ checklist }) => checklist);
   const send = useSend();
   const { vibrate } = useServices();
   const [openItemId, setOpenItemId] = useState<string>();
@@ -47,7 +45,7 @@ export function Checklist({ id, items, line, onFinish }: ChecklistProps): ReactN
             />
           )}
         />
-        <AddLine id={id} line={line} itemCount={items.length} onFocus={() => setOpenItemId(undefined)} />
+        <AddLine id={id} itemCount={items.length} onFocus={() => setOpenItemId(undefined)} />
       </View>
       {onFinish && hasItems && ticked === items.length && (
         <Banner

@@ -9,6 +9,7 @@ import { useSend, useServices } from '../../../hooks/useRuntime';
 import { t } from '../../../i18n';
 import { explain } from '../../../i18n/explain';
 import { bareField } from './bareField';
+import { useTaskPart } from './useTaskPart';
 
 function LinkChips({ text }: { text: string }): ReactNode {
   const { openLink } = useServices();
@@ -30,17 +31,10 @@ function LinkChips({ text }: { text: string }): ReactNode {
   );
 }
 
-export function NotesField({
-  id,
-  notes,
-  unaccepted,
-}: {
-  id: string;
-  notes: string;
-  unaccepted?: string;
-}): ReactNode {
+export function NotesField({ id }: { id: string }): ReactNode {
   const send = useSend();
-  const [text, setText] = useState(unaccepted ?? notes);
+  const stored = useTaskPart(id, ({ notes, unaccepted }) => unaccepted?.notes ?? notes);
+  const [text, setText] = useState(stored);
   const scanned = useDeferredValue(text);
 
   function type(typed: string): void {

@@ -23,11 +23,21 @@ import { SavedMark } from './SavedMark';
 import { TitleField } from './TitleField';
 import { useCardActions } from './useCardActions';
 
-function TaskCard({ task, isNew }: { task: Task; isNew: boolean }): ReactNode {
+/** All of a task that typing leaves alone. */
+interface TaskFrame extends Omit<Task, 'title' | 'notes' | 'checklist' | 'unaccepted'> {
+  hasText: boolean;
+}
+
+function frameOf(task: Task): TaskFrame {
+  const { title, notes, checklist, unaccepted, ...rest } = task;
+  return { ...rest, hasText: hasTypedContent(task) };
+}
+
+function TaskCard({ task, isNew }: { task: TaskFrame; isNew: boolean }): ReactNode {
   const formats = useFormats();
   const today = useToday();
   const titleInput = useRef<TextInput>(null);
-  const { id, title, notes, column, priority, deadline, checklist, award, unaccepted, createdOn } = task;
+  const { id, column, priority, deadline, award, createdOn, hasText } = task;
   const { wasTitleMissed, settleTyping, moveTo, duplicate, remove } = useCardActions(id, titleInput);
 
   return (
@@ -35,7 +45,7 @@ function TaskCard({ task, isNew }: { task: Task; isNew: boolean }): ReactNode {
       title={t('tasks.card.heading')}
       trailing={
         <>
-          {hasTypedContent(task) && <SavedMark />}
+          {hasText && <SavedMark />}
           <HeaderPill
             buttons={[
               { label: t('tasks.card.duplicate'), icon: 'copy-outline', onPress: duplicate },
@@ -58,15 +68,8 @@ function TaskCard({ task, isNew }: { task: Task; isNew: boolean }): ReactNode {
       }
     >
       <FormBody>
-        <TitleField
-          ref={titleInput}
-          id={id}
-          title={title}
-          unaccepted={unaccepted?.title}
-          autoFocus={isNew}
-          wasMissed={wasTitleMissed}
-        />
-        <NotesField id={id} notes={notes} unaccepted={unaccepted?.notes} />
+        <TitleField ref={titleInput} id={id} autoFocus={isNew} wasMissed={wasTitleMissed} />
+        <NotesField id={id} />
         <Segments
           label={t('tasks.column.label')}
           segments={COLUMNS.map((value) => ({ value, label: t(`tasks.column.${value}`) }))}
@@ -77,12 +80,7 @@ function TaskCard({ task, isNew }: { task: Task; isNew: boolean }): ReactNode {
         <PriorityChoice id={id} priority={priority} />
         <DeadlineSection id={id} deadline={deadline} column={column} />
         <BelowFold>
-          <Checklist
-            id={id}
-            items={checklist}
-            line={unaccepted?.line}
-            onFinish={award || isNew ? undefined : () => moveTo('done')}
-          />
+          <Checklist id={id} onFinish={award || isNew ? undefined : () => moveTo('done')} />
           <FocusSection taskId={id} />
           <Text kind="caption" color="muted" centred style={styles.created}>
             {t('tasks.card.created', { day: formats.longDay(createdOn, today) })}
@@ -97,7 +95,10 @@ function TaskCard({ task, isNew }: { task: Task; isNew: boolean }): ReactNode {
 export function TaskCardScreen({ route }: RouteProps<'TaskCard'>): ReactNode {
   const navigation = useNavigation();
   const { id, isNew = false } = route.params;
-  const task = useSelect((state) => taskById(state, id));
+  const task = useSelect((state) => {
+    const found = taskById(state, id);
+    return found && frameOf(found);
+  });
   if (task) return <TaskCard key={id} task={task} isNew={isNew} />;
   return (
     <GoneScreen

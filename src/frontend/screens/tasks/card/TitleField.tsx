@@ -8,18 +8,18 @@ import { t } from '../../../i18n';
 import { explain } from '../../../i18n/explain';
 import { bareField } from './bareField';
 import { useLineEdit } from './useLineEdit';
+import { useTaskPart } from './useTaskPart';
 
 interface TitleFieldProps {
   ref: Ref<TextInput>;
   id: string;
-  title: string;
-  unaccepted?: string;
   autoFocus: boolean;
   wasMissed: boolean;
 }
 
-export function TitleField({ ref, id, title, unaccepted, autoFocus, wasMissed }: TitleFieldProps): ReactNode {
+export function TitleField({ ref, id, autoFocus, wasMissed }: TitleFieldProps): ReactNode {
   const send = useSend();
+  const [title, unaccepted] = useTaskPart(id, (task) => [task.title, task.unaccepted?.title] as const);
   const edit = useLineEdit(title, unaccepted, (text, original) =>
     send({ type: 'task/typeTitle', id, text, original }),
   );
