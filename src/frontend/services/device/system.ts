@@ -4,7 +4,7 @@ import { AppState, Linking } from 'react-native';
 import type { Weekday } from '../../domain/calendar/day';
 import type { Services } from '../types';
 import type { Lifecycle, Region } from '../types/system';
-import { createZonedClock } from './zonedClock';
+import { askedEachMinute, createZonedClock } from './zonedClock';
 
 const ID_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz-_';
 
@@ -44,7 +44,10 @@ export const createSystemServices = (): Pick<
   Services,
   'clock' | 'newId' | 'lifecycle' | 'region' | 'openLink'
 > => ({
-  clock: createZonedClock(() => Date.now(), readZone),
+  clock: createZonedClock(
+    () => Date.now(),
+    askedEachMinute(readZone, () => Date.now(), lifecycle),
+  ),
   newId,
   lifecycle,
   region: readRegion(),

@@ -1,6 +1,6 @@
 import { MS_IN_MINUTE, wallClockFromMs, wallMs } from '../../domain/calendar/wallClock';
 import { memoByValue, memoLatest } from '../../domain/common/memo';
-import type { Clock } from '../types/system';
+import type { Clock, Lifecycle } from '../types/system';
 
 // Every zone changes its offset on a quarter of an hour.
 const QUARTER_HOUR = 15 * MS_IN_MINUTE;
@@ -26,6 +26,18 @@ const offsetsIn = memoLatest((timeZone: string | undefined) => {
 
   return (instant: number): number => measure(instant - (instant % QUARTER_HOUR));
 });
+
+/** The system is slow to name its zone, so an answer stands until the minute ends or the app is left or opened. */
+export function askedEachMinute<Zone>(
+  readZone: () => Zone,
+  now: () => number,
+  lifecycle: Lifecycle,
+): () => Zone {
+  const zoneAt = memoLatest<[minute: number, visit: number], Zone>(() => readZone());
+  let visit = 0;
+  lifecycle.onChange(() => (visit += 1));
+  return () => zoneAt(Math.floor(now() / MS_IN_MINUTE), visit);
+}
 
 /** Asks for the zone on each reading, because `Date` on Hermes keeps the zone that the app started in. */
 export const createZonedClock = (now: () => number, currentZone: () => string | undefined): Clock => ({

@@ -1,5 +1,4 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
-import { type WallClock, wallMs } from '../../../domain/calendar/wallClock';
 import type { Services } from '../../../services/types';
 import type { AlertPermission } from '../../../services/types/alerts';
 import type { State } from '../../state';
@@ -30,18 +29,9 @@ export function syncAlerts(
   { alerts, clock, lifecycle }: Pick<Services, 'alerts' | 'clock' | 'lifecycle'>,
 ): AlertSync {
   const permission = createStore<AlertPermission>(() => 'askable');
-  const instants = new Map<number, number>();
   let hasAsked = false;
   let queue = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
-
-  // The clock asks the system for its zone on each call, so answers are kept while the app stays in front.
-  function instantOf(when: WallClock): number {
-    const key = wallMs(when);
-    const instant = instants.get(key) ?? clock.instantOf(when);
-    instants.set(key, instant);
-    return instant;
-  }
 
   async function isAllowed(isNeeded: boolean): Promise<boolean> {
     let answer = await alerts.permission();
@@ -55,7 +45,7 @@ export function syncAlerts(
 
   async function bringInLine(): Promise<void> {
     const pending = await alerts.pending();
-    const { stale, missing } = alertChanges(store.getState(), pending, { ...clock, instantOf });
+    const { stale, missing } = alertChanges(store.getState(), pending, clock);
     const mayRing = await isAllowed(missing.length > 0);
     // All at once, since an app that is being left may be put to sleep within seconds.
     await Promise.all((mayRing ? stale : pending).map(({ id }) => alerts.withdraw(id).catch(reportFailure)));
@@ -73,10 +63,7 @@ export function syncAlerts(
   }
 
   syncSoon();
-  const stopWatchingApp = lifecycle.onChange(() => {
-    instants.clear();
-    syncNow();
-  });
+  const stopWatchingApp = lifecycle.onChange(syncNow);
   const stopWatchingStore = store.subscribe((after, before) => {
     if (after.focusTimer !== before.focusTimer) syncNow();
     else if (PLAN_INPUTS.some((input) => after[input] !== before[input])) syncSoon();
