@@ -33,13 +33,12 @@ function TabHeader({ tab }: { tab: BarTab }): ReactNode {
   );
 }
 
-const drawBar = ({ state, navigation }: BottomTabBarProps): ReactNode => (
-  <BottomBar
-    tabs={TABS}
-    activeIndex={state.index}
-    onChoose={(index) => navigation.navigate(TABS[index]?.name ?? 'Home')}
-  />
-);
+function AreaBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const choose = (index: number): void => navigation.navigate(TABS[index]?.name ?? 'Home');
+  return <BottomBar tabs={TABS} activeIndex={state.index} onChoose={choose} />;
+}
+
+const drawBar = (props: BottomTabBarProps): ReactNode => <AreaBar {...props} />;
 
 export function TabShell(): ReactNode {
   return (

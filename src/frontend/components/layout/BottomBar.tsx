@@ -1,5 +1,5 @@
 import { BlurView } from 'expo-blur';
-import type { ReactNode } from 'react';
+import { type ReactNode, memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { arrange, extent, radius, space } from '../../theme';
@@ -18,35 +18,48 @@ interface BottomBarProps {
   onChoose: (index: number) => void;
 }
 
+interface BarButtonProps extends Pick<BottomBarProps, 'onChoose'> {
+  tab: BarTab;
+  index: number;
+  isActive: boolean;
+}
+
+const BarButton = memo(function BarButton({ tab, index, isActive, onChoose }: BarButtonProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const color = isActive ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      label={tab.title}
+      aria-selected={isActive}
+      onPress={() => onChoose(index)}
+      style={[arrange.centre, styles.tab]}
+    >
+      <Icon name={isActive ? tab.activeIcon : tab.icon} size={24} color={color} />
+      {width / fontScale >= extent.narrow && (
+        <Text kind="tiny" color={color}>
+          {tab.title}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
 export function BottomBar({ tabs, activeIndex, onChoose }: BottomBarProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
-  const showsTitles = width / fontScale >= extent.narrow;
   return (
     <BlurView intensity={30} tint="dark" style={styles.blur}>
       <View style={[barLook, { paddingBottom: bottom }]}>
         <View role="tablist" style={[arrange.column, styles.tabs]}>
-          {tabs.map(({ title, icon, activeIcon }, index) => {
-            const isActive = index === activeIndex;
-            const color = isActive ? 'accent' : 'muted';
-            return (
-              <Touchable
-                key={title}
-                role="tab"
-                label={title}
-                aria-selected={isActive}
-                onPress={() => onChoose(index)}
-                style={[arrange.centre, styles.tab]}
-              >
-                <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
-                {showsTitles && (
-                  <Text kind="tiny" color={color}>
-                    {title}
-                  </Text>
-                )}
-              </Touchable>
-            );
-          })}
+          {tabs.map((tab, index) => (
+            <BarButton
+              key={tab.title}
+              tab={tab}
+              index={index}
+              isActive={index === activeIndex}
+              onChoose={onChoose}
+            />
+          ))}
         </View>
       </View>
     </BlurView>

@@ -1,5 +1,5 @@
-import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { Segments } from '../../components/common';
 import { Toolbar } from '../../components/layout';
 import { t } from '../../i18n';
@@ -18,8 +18,14 @@ const PAGES = {
 const PAGE_NAMES = Object.keys(PAGES) as (keyof typeof PAGES)[];
 
 export function FinanceScreen(): ReactNode {
-  const navigation = useNavigation<NavigationProp<Routes, 'Finance'>>();
-  const name = useRoute<RouteProp<Pick<Routes, 'Finance'>>>().params?.page ?? 'overview';
+  const { params } = useRoute<RouteProp<Pick<Routes, 'Finance'>>>();
+  // Only a link from another screen goes through the route, since that redraws every navigator.
+  const [name, setName] = useState(params?.page ?? 'overview');
+  const [link, setLink] = useState(params);
+  if (params && params !== link) {
+    setLink(params);
+    setName(params.page);
+  }
   const OpenPage = PAGES[name];
   return (
     <>
@@ -29,7 +35,7 @@ export function FinanceScreen(): ReactNode {
           label={t('finance.sections')}
           segments={PAGE_NAMES.map((value) => ({ value, label: t(`finance.tabs.${value}`) }))}
           value={name}
-          onChange={(page) => navigation.setParams({ page })}
+          onChange={setName}
         />
       </Toolbar>
       <OpenPage />
