@@ -3,6 +3,7 @@ import { type BodyRecords, NO_BODY_RECORDS } from '../domain/body/records';
 import type { Day } from '../domain/calendar/day';
 import type { ClockTime, WallClock } from '../domain/calendar/wallClock';
 import { type MonthlyRows, NO_MONTHS } from '../domain/common/byMonth';
+import { memoLatest } from '../domain/common/memo';
 import { type CommunityRecords, NO_COMMUNITY_RECORDS } from '../domain/community/records';
 import { type FinanceRecords, NO_FINANCE_RECORDS } from '../domain/finance/records';
 import {
@@ -57,7 +58,9 @@ export interface State extends Records {
   time: ClockTime;
 }
 
-export const wallClockOf = ({ today, time }: State): WallClock => ({ day: today, time });
+const wallClockAt = memoLatest((day: Day, time: ClockTime): WallClock => ({ day, time }));
+
+export const wallClockOf = ({ today, time }: State): WallClock => wallClockAt(today, time);
 
 /** What comes in with every action, so that handlers need no clock and no randomness. */
 export interface Stamp {

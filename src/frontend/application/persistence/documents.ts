@@ -15,6 +15,9 @@ const COLLECTIONS = Object.keys(NO_RECORDS) as (keyof Records)[];
 const isByMonth = (value: unknown): value is ByMonth<unknown> =>
   typeof value === 'object' && value !== null && 'byMonth' in value;
 
+// The write comes after the tap has been drawn.
+const packedWhenWritten = (events: readonly XpEvent[]): object => ({ toJSON: () => packXp(events) });
+
 /** Records are immutable, so a changed document is one whose identity changed. */
 export function changedDocuments(before: Records, after: Records): Documents {
   const changes: Documents = new Map();
@@ -26,7 +29,10 @@ export function changedDocuments(before: Records, after: Records): Documents {
       for (const month of Object.keys({ ...old.byMonth, ...current.byMonth }) as Month[]) {
         const shard = current.byMonth[month];
         if (old.byMonth[month] === shard) continue;
-        changes.set(`${name}/${month}`, name === 'xpEvents' && shard ? packXp(shard as XpEvent[]) : shard);
+        changes.set(
+          `${name}/${month}`,
+          name === 'xpEvents' && shard ? packedWhenWritten(shard as XpEvent[]) : shard,
+        );
       }
     } else {
       changes.set(name, current);

@@ -1,6 +1,6 @@
 import { type Day, type Weekday, dayOfMonth, weekdayOf } from '../calendar/day';
 import { type Month, addMonths, daysInMonth, firstDayOf, monthOf } from '../calendar/month';
-import { memoByValue, memoLatest } from '../common/memo';
+import { memoByIdentity, memoByValue, memoLatest } from '../common/memo';
 import { type Habit, startOf } from './habit';
 import { type DayBits, type HabitLogs, bitOf, ticksIn } from './logs';
 
@@ -82,3 +82,11 @@ export function standingOn(habit: Habit, logs: HabitLogs, day: Day, today: Day =
   const counted = scheduledIn(habit, month) & firstDays(dayOfMonth(day) - Number(stillOpen));
   return advance(standingBefore(habit, logs, month), counted, ticks);
 }
+
+const latestStandingOf = memoByIdentity((habit: Habit) =>
+  memoLatest((logs: HabitLogs, today: Day) => standingOn(habit, logs, today)),
+);
+
+/** Every row and locked achievement asks after each action, and gets the same object until a tick. */
+export const standingToday = (habit: Habit, logs: HabitLogs, today: Day): Standing =>
+  latestStandingOf(habit)(logs, today);

@@ -1,10 +1,8 @@
 import { sumOverMonths } from '../common/byMonth';
-import { memoByIdentity, memoLatest } from '../common/memo';
+import { memoByIdentity } from '../common/memo';
 import type { Day } from '../calendar/day';
 import { focusDigest } from '../focus/statistics';
-import type { Habit } from '../habits/habit';
-import type { HabitLogs } from '../habits/logs';
-import { standingOn } from '../habits/standing';
+import { standingToday } from '../habits/standing';
 import { type DailyGoal, goalOn } from '../profile/profile';
 import { type Tally, type XpEvent, lifetimeTally, totalXp, xpDigest } from '../xp/ledger';
 import { levelAt } from '../xp/level';
@@ -22,17 +20,15 @@ export const currentLevel: Measure = ({ xpEvents }) => levelAt(totalXp(xpEvents)
 
 export const weeksWon: Measure = ({ challenges }) => challengesWon(challenges).length;
 
-const standingsOn = memoLatest((habits: readonly Habit[], logs: HabitLogs, day: Day) =>
-  habits.map((habit) => standingOn(habit, logs, day)),
-);
-
 /** A run that broke off short of the length is no progress towards it, so the live streak stands in. */
 export const streakTowards =
   (length: number): Measure =>
   ({ habits, habitLogs, today }) =>
     Math.max(
       0,
-      ...standingsOn(habits, habitLogs, today).map(({ best, streak }) => (best >= length ? best : streak)),
+      ...habits
+        .map((habit) => standingToday(habit, habitLogs, today))
+        .map(({ best, streak }) => (best >= length ? best : streak)),
     );
 
 const goalDaysUnder = memoByIdentity((goals: readonly DailyGoal[]) =>

@@ -27,7 +27,7 @@ const DueTaskRow = memo(function DueTaskRow({
   const formats = useFormats();
   const { id, title, column } = task;
   const [tickedFrom, setTickedFrom] = useState(column);
-  const { due, isLate } = useSelect((state) => dueWords(task, wallClockOf(state), formats));
+  const { due, isLate } = dueWords(task, useSelect(wallClockOf), formats);
   const xp = t('common.xp', { xp: formats.signed(XP_FOR.task[task.priority]) });
 
   function tick(isDone: boolean): void {

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { IconButton, IconTile, Row, type RowProps, Tick } from '../../../components/common';
 import type { Habit } from '../../../domain/habits/habit';
 import { isTicked } from '../../../domain/habits/logs';
-import { standingOn } from '../../../domain/habits/standing';
+import { standingToday } from '../../../domain/habits/standing';
 import { useSend } from '../../../hooks/useRuntime';
-import { useSelect } from '../../../hooks/useSelect';
+import { useSelect, useToday } from '../../../hooks/useSelect';
 import { t } from '../../../i18n';
 import { useFormats } from '../../../i18n/useFormats';
 import { space } from '../../../theme';
@@ -15,7 +15,7 @@ import { LastDays } from './LastDays';
 function StandingRow({ habit, ...row }: { habit: Habit } & Partial<RowProps>): ReactNode {
   const navigation = useNavigation();
   const formats = useFormats();
-  const { streak, strength } = useSelect(({ habitLogs, today }) => standingOn(habit, habitLogs, today));
+  const { streak, strength } = useSelect(({ habitLogs, today }) => standingToday(habit, habitLogs, today));
   return (
     <Row
       {...row}
@@ -28,10 +28,8 @@ function StandingRow({ habit, ...row }: { habit: Habit } & Partial<RowProps>): R
 
 function TodaysTick({ habit: { id, name } }: { habit: Habit }): ReactNode {
   const send = useSend();
-  const { day, isDone } = useSelect(({ habitLogs, today }) => ({
-    day: today,
-    isDone: isTicked(habitLogs, id, today),
-  }));
+  const day = useToday();
+  const isDone = useSelect(({ habitLogs }) => isTicked(habitLogs, id, day));
   return (
     <Tick label={name} checked={isDone} onChange={(done) => send({ type: 'habit/tick', id, day, done })} />
   );

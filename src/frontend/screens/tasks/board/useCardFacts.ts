@@ -19,11 +19,10 @@ export interface CardFacts {
 export function useCardFacts(task: Task): CardFacts {
   const formats = useFormats();
   const { title, priority, checklist, notes, award } = task;
-  const { due, isLate } = useSelect((state) =>
-    award
-      ? { due: formats.nearDay(award.date, state.today), isLate: false }
-      : dueWords(task, wallClockOf(state), formats),
-  );
+  const now = useSelect(wallClockOf);
+  const { due, isLate } = award
+    ? { due: formats.nearDay(award.date, now.day), isLate: false }
+    : dueWords(task, now, formats);
 
   const details: CardFacts['details'] = [];
   if (award) details.push({ icon: 'checkmark-circle', text: due, color: 'good' });
