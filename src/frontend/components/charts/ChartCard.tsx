@@ -11,6 +11,12 @@ const { useModule: usePlots } = loadOnDemand(() => import('./plots'));
 
 const PLOT_HEIGHT = 140;
 
+/** Mounted once the card has its width, so the chart library loads after the screen has shown. */
+function Plot({ draw }: { draw: (plots: typeof Plots) => ReactNode }): ReactNode {
+  const plots = usePlots();
+  return plots && draw(plots);
+}
+
 export interface ChartProps {
   title: string;
   /** A value with its unit, for the readout. */
@@ -46,7 +52,6 @@ export function ChartCard(props: ChartCardProps): ReactNode {
     values,
     xDomain,
   } = props;
-  const plots = usePlots();
   const [width, setWidth] = useState(0);
   const [chosenX, setChosenX] = useState<number>();
   const found = readings.findIndex(({ x }) => x === chosenX);
@@ -85,6 +90,11 @@ export function ChartCard(props: ChartCardProps): ReactNode {
     );
   }
 
+  function drawPlot(plots: typeof Plots): ReactNode {
+    const frame = { width, height: PLOT_HEIGHT, padding, domain, yTicks, xTicks: props.xTicksFor(plotWidth) };
+    return props.draw(plots, frame, chosenIndex);
+  }
+
   const stepButton = (step: -1 | 1): ReactNode => (
     <IconButton
       icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
@@ -119,13 +129,7 @@ export function ChartCard(props: ChartCardProps): ReactNode {
         onResponderMove={readAt}
         style={styles.plot}
       >
-        {plots &&
-          plotWidth > 0 &&
-          props.draw(
-            plots,
-            { width, height: PLOT_HEIGHT, padding, domain, yTicks, xTicks: props.xTicksFor(plotWidth) },
-            chosenIndex,
-          )}
+        {plotWidth > 0 && <Plot draw={drawPlot} />}
       </View>
       {props.legend}
     </Card>

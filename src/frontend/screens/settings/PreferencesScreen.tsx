@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Rows, Section } from '../../components/common';
+import { BelowFold, Rows, Section } from '../../components/common';
 import { Body, Screen } from '../../components/layout';
 import { t } from '../../i18n';
 import { AccountSettings } from '../community/AccountSettings';
@@ -25,19 +25,21 @@ export function PreferencesScreen(): ReactNode {
         <ProfileCard />
         <GoalsSection />
         <RemindersSection />
-        <Section title={t('settings.backup.title')}>
+        <BelowFold>
+          <Section title={t('settings.backup.title')}>
+            <Rows>
+              <BackupAge />
+              <BackupRow kind="full" icon="archive-outline" />
+              <BackupRow kind="records" icon="document-text-outline" />
+              <RestoreRow data={data} onRestored={startAtHome} />
+            </Rows>
+          </Section>
+          <AccountSettings />
+          <AboutSection />
           <Rows>
-            <BackupAge />
-            <BackupRow kind="full" icon="archive-outline" />
-            <BackupRow kind="records" icon="document-text-outline" />
-            <RestoreRow data={data} onRestored={startAtHome} />
+            <EraseRow data={data} />
           </Rows>
-        </Section>
-        <AccountSettings />
-        <AboutSection />
-        <Rows>
-          <EraseRow data={data} />
-        </Rows>
+        </BelowFold>
       </Body>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { BelowFold } from '../../../components/common';
 import { Body, Screen } from '../../../components/layout';
 import { hasSetsLeft } from '../../../domain/body/liveWorkout';
 import { useScreenAwake } from '../../../hooks/useScreenAwake';
@@ -35,7 +36,9 @@ export function LiveWorkoutScreen(): ReactNode {
       <Body key={live.current}>
         <ExerciseInHand live={live} exercise={exercise} />
         <SetList exercise={exercise} />
-        <ExerciseQueue live={live} />
+        <BelowFold>
+          <ExerciseQueue live={live} />
+        </BelowFold>
       </Body>
     </Screen>
   );

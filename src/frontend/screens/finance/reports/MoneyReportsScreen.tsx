@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { MonthSwitch } from '../../../components/calendar/MonthSwitch';
-import { Section } from '../../../components/common';
+import { BelowFold, Section } from '../../../components/common';
 import { Body, Screen } from '../../../components/layout';
 import { monthOf } from '../../../domain/calendar/month';
 import { monthsOf } from '../../../domain/common/byMonth';
@@ -43,7 +43,9 @@ function MonthReport(): ReactNode {
         <CategoryBars month={month} />
         <IncomeAndExpenses lastMonth={month} count={MONTHS_CHARTED} />
       </Section>
-      <CategoryTrend lastMonth={month} count={MONTHS_CHARTED} />
+      <BelowFold>
+        <CategoryTrend lastMonth={month} count={MONTHS_CHARTED} />
+      </BelowFold>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { BlankSlate, Figures, HeroCard, Text } from '../../../components/common';
+import { BelowFold, BlankSlate, Figures, HeroCard, Text } from '../../../components/common';
 import { Body, Screen } from '../../../components/layout';
 import { weekOf } from '../../../domain/calendar/day';
 import { monthsOf } from '../../../domain/common/byMonth';
@@ -57,7 +57,9 @@ export function FocusStatsScreen(): ReactNode {
             <FocusTotals />
             <MinutesByDay />
             <SessionsByWeek />
-            <LatestSessions />
+            <BelowFold>
+              <LatestSessions />
+            </BelowFold>
           </>
         ) : (
           <BlankSlate

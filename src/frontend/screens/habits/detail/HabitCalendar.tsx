@@ -22,13 +22,14 @@ interface HabitCalendarProps {
 export function HabitCalendar({ history, month, onChange }: HabitCalendarProps): ReactNode {
   const send = useSend();
   const { habit, today } = history;
-  const [earliest = today] = [startOf(habit), ...editableDays(today)].sort();
+  const editable = editableDays(today);
+  const [earliest = today] = [startOf(habit), ...editable].sort();
 
   function faceOf(day: Day): DayFace {
     const status = statusOn(history, day);
     if (status !== 'blank') return { ...DAY_FACES[status], status: t(`habits.status.${status}`) };
     // A blank day has an outline only while it can be filled in.
-    return editableDays(today).includes(day) ? DAY_FACES.blank : { ink: DAY_FACES.blank.ink };
+    return editable.includes(day) ? DAY_FACES.blank : { ink: DAY_FACES.blank.ink };
   }
 
   function toggleDay(day: Day): void {

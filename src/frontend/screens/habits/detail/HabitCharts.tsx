@@ -1,5 +1,7 @@
 import { type ReactNode, useDeferredValue } from 'react';
 import { BarChart, LineChart } from '../../../components/charts';
+import { BelowFold } from '../../../components/common';
+import type { Day } from '../../../domain/calendar/day';
 import { type Month, daysInMonth, lastDayOf, monthOf } from '../../../domain/calendar/month';
 import { daysUpTo } from '../../../domain/calendar/spans';
 import { type HabitHistory, strengthOver, weeksUpTo } from '../../../domain/habits/history';
@@ -9,20 +11,9 @@ import { useFormats } from '../../../i18n/useFormats';
 const WEEKS_SHOWN = 6;
 const PERCENT_RANGE = [0, 100] as const;
 
-/** Both charts end where the calendar's month does, or today. They are drawn after a tap has been answered. */
-export function HabitCharts(props: { history: HabitHistory; month: Month }): ReactNode {
+function WeeksChart({ history, last }: { history: HabitHistory; last: Day }): ReactNode {
   const formats = useFormats();
-  const history = useDeferredValue(props.history);
-  const month = useDeferredValue(props.month);
-  const { today } = history;
-  const last = month < monthOf(today) ? lastDayOf(month) : today;
-  const inPercent = (value: number): string => formats.percent(value / 100);
-
-  const points = strengthOver(history, daysUpTo(last, daysInMonth(month))).map(({ day, strength }) => ({
-    day,
-    value: strength * 100,
-  }));
-  const weeks = weeksUpTo(history, last, WEEKS_SHOWN).map(({ monday, due, done }) => {
+  const groups = weeksUpTo(history, last, WEEKS_SHOWN).map(({ monday, due, done }) => {
     const week = t('common.weekOf', { date: formats.date(monday) });
     return {
       tick: formats.date(monday),
@@ -30,6 +21,30 @@ export function HabitCharts(props: { history: HabitHistory; month: Month }): Rea
       values: due > 0 ? [(100 * done) / due] : [],
     };
   });
+  return (
+    <BarChart
+      title={t('habits.detail.byWeek')}
+      groups={groups}
+      range={PERCENT_RANGE}
+      formatValue={(value) => formats.percent(value / 100)}
+      gapText={t('habits.detail.nothingDue')}
+      emptyText={t('habits.detail.noWeeks')}
+    />
+  );
+}
+
+/** Both charts end where the calendar's month does, or today. They are drawn after a tap has been answered. */
+export function HabitCharts(props: { history: HabitHistory; month: Month }): ReactNode {
+  const formats = useFormats();
+  const history = useDeferredValue(props.history);
+  const month = useDeferredValue(props.month);
+  const { today } = history;
+  const last = month < monthOf(today) ? lastDayOf(month) : today;
+
+  const points = strengthOver(history, daysUpTo(last, daysInMonth(month))).map(({ day, strength }) => ({
+    day,
+    value: strength * 100,
+  }));
 
   return (
     <>
@@ -38,16 +53,11 @@ export function HabitCharts(props: { history: HabitHistory; month: Month }): Rea
         points={points}
         today={today}
         range={PERCENT_RANGE}
-        formatValue={inPercent}
+        formatValue={(value) => formats.percent(value / 100)}
       />
-      <BarChart
-        title={t('habits.detail.byWeek')}
-        groups={weeks}
-        range={PERCENT_RANGE}
-        formatValue={inPercent}
-        gapText={t('habits.detail.nothingDue')}
-        emptyText={t('habits.detail.noWeeks')}
-      />
+      <BelowFold>
+        <WeeksChart history={history} last={last} />
+      </BelowFold>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { habitById, historyOf } from '../../../application/selectors/habits';
-import { Banner, Figures } from '../../../components/common';
+import { Banner, BelowFold, Figures } from '../../../components/common';
 import { Body, HeaderButton, Screen } from '../../../components/layout';
 import { GoneScreen } from '../../../components/layout/GoneScreen';
 import { type Month, monthOf } from '../../../domain/calendar/month';
@@ -46,7 +46,9 @@ function HabitReport({ history }: { history: HabitHistory }): ReactNode {
       />
       <HabitCalendar history={history} month={month} onChange={setChosenMonth} />
       <HabitCharts history={history} month={month} />
-      <HabitFacts history={history} />
+      <BelowFold>
+        <HabitFacts history={history} />
+      </BelowFold>
     </Body>
   );
 }
