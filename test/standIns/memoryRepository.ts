@@ -13,6 +13,7 @@ export function createMemoryRepository(): Repository {
 
   return {
     load: async () => new Map(texts),
+    sweep: async () => undefined,
     write,
     replace(documents) {
       texts.clear();

@@ -52,6 +52,7 @@ export async function openStore(
   onDamage: (failure: unknown) => void,
 ): Promise<Store> {
   const archive = openArchive(await repository.load(), monthOf(clock.wallClockAt(clock.now()).day), onDamage);
+  await repository.sweep();
   const stored = archive.records;
   const saver = createSaver(repository);
   const listeners = new Set<ActionListener>();

@@ -83,6 +83,19 @@ test('a restore that was reported as failed does not come alive later', async ()
   expect(habitNames(phone)).toEqual(['Read', 'Walk']);
 });
 
+test('a copy that a kill left behind goes at the next start, but not while the live one is damaged', async () => {
+  const { phone, storage } = await startWithBackup();
+  const erased = [...storage.values];
+  await phone.eraseAll();
+  for (const entry of [...erased, ['hardwon/2/habits', '[']]) storage.values.set(...entry);
+  await expect(phone.restart()).rejects.toThrow();
+  expect([...storage.values]).toEqual(expect.arrayContaining(erased));
+
+  storage.values.delete('hardwon/2/habits');
+  await phone.restart();
+  expect([...storage.values.keys()].filter((key) => key.startsWith('hardwon/1'))).toEqual([]);
+});
+
 test('no action is taken while the data is being replaced', async () => {
   const { phone } = await startWithBackup();
   const replaced = phone.store.replaceAll(phone.state);

@@ -7,6 +7,8 @@ export type StoredTexts = ReadonlyMap<string, string>;
 export interface Repository {
   /** Empty only on a fresh install, and writes nothing. A store that cannot be read rejects. */
   load(): Promise<StoredTexts>;
+  /** Removes the older or half-made copies that `load` came across, once what it gave has opened. */
+  sweep(): Promise<void>;
   /** Stores all of the changes or none of them, wherever the app is killed. */
   write(changes: Documents): Promise<void>;
   /** Swaps everything for these documents, all or nothing. */

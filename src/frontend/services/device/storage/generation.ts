@@ -32,15 +32,11 @@ export async function readGeneration(
   const journal = new Map(readJournal(journalKey, await getAll(store, parts.get(journalKey) ?? [])));
   const texts = new Map([...journal].filter(([, json]) => json !== ''));
   const others = [...parts].filter(([key]) => key !== journalKey && !journal.has(key.slice(prefix.length)));
-  await Promise.all(
-    inBatches(others).map(async (batch) => {
-      const values = await getAll(
-        store,
-        batch.flatMap(([, partKeys]) => partKeys),
-      );
-      for (const [key] of batch) texts.set(key.slice(prefix.length), joinParts(key, values));
-    }),
+  const values = await getAll(
+    store,
+    others.flatMap(([, partKeys]) => partKeys),
   );
+  for (const [key] of others) texts.set(key.slice(prefix.length), joinParts(key, values));
   return texts;
 }
 

@@ -18,6 +18,7 @@ export function createJournalledRepository(store: KeyValueStore): Repository {
   let opened: Generation | undefined;
   /** The copy made by a replacement that was reported as failed. Its pointer may have landed all the same. */
   let abandoned: number | undefined;
+  let sweepLeftovers = async (): Promise<void> => undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
   function inTurn<Value>(work: () => Promise<Value>): Promise<Value> {
@@ -34,7 +35,7 @@ export function createJournalledRepository(store: KeyValueStore): Repository {
     abandoned = undefined;
   }
 
-  /** Leftovers only take room, and the first write after a start tries again. */
+  /** Leftovers only take room, and the next start tries again. */
   async function sweepAllBut(live: number, keys: readonly string[]): Promise<void> {
     const others = keys.filter((key) => generationOf(key) !== live);
     await removeGenerations(store, others).catch(() => undefined);
@@ -43,13 +44,13 @@ export function createJournalledRepository(store: KeyValueStore): Repository {
   async function readLive(): Promise<StoredTexts> {
     const keys = await ownKeys(store);
     const live = await findLiveGeneration(store, keys);
+    sweepLeftovers = () => sweepAllBut(live, keys);
     return readGeneration(store, prefixOf(live), keysIn(live, keys));
   }
 
   async function openLive(): Promise<Generation> {
     const keys = await ownKeys(store);
     const live = await findLiveGeneration(store, keys);
-    await sweepAllBut(live, keys);
     if (live !== NO_GENERATION) return openGeneration(store, prefixOf(live), keysIn(live, keys));
     await pointTo(store, 1);
     return openGeneration(store, prefixOf(1), []);
@@ -76,6 +77,7 @@ export function createJournalledRepository(store: KeyValueStore): Repository {
 
   return {
     load: () => inTurn(readLive),
+    sweep: () => inTurn(sweepLeftovers),
     write: (changes) => inTurn(async () => (opened ??= await openLive()).writeJournalled(changes)),
     replace: (documents) => inTurn(() => replaceLive(documents)),
     dump: () => inTurn(async () => Object.fromEntries(await getEachReadable(store, await ownKeys(store)))),
