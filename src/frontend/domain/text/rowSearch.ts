@@ -1,7 +1,7 @@
 import { memoByIdentity, memoLatest } from '../common/memo';
 import { matcherFor, searchable } from './typedText';
 
-export type RowSearch<Row> = (rows: readonly Row[], query: string) => readonly Row[];
+type RowSearch<Row> = (rows: readonly Row[], query: string) => readonly Row[];
 
 /** Searches one month at a time, and remembers each row's words and each month's answer to the latest query. */
 export function rowSearch<Row extends object>(wordsOf: (row: Row) => readonly unknown[]): RowSearch<Row> {

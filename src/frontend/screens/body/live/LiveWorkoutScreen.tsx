@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { BelowFold } from '../../../components/common';
+import { useIsSettled } from '../../../components/common';
 import { Body, Screen } from '../../../components/layout';
 import { hasSetsLeft } from '../../../domain/body/liveWorkout';
 import { useScreenAwake } from '../../../hooks/useScreenAwake';
@@ -19,6 +19,8 @@ export function LiveWorkoutScreen(): ReactNode {
   const live = useSelect(({ liveWorkout }) => liveWorkout);
   const exercise = live?.exercises[live.current];
   useScreenAwake(live !== null);
+  // Held above the body, which starts afresh with each exercise and would make the queue blink.
+  const isSettled = useIsSettled();
   if (!live || !exercise) return <Screen title={t('body.summary.title')} />;
 
   const controls = (
@@ -36,9 +38,7 @@ export function LiveWorkoutScreen(): ReactNode {
       <Body key={live.current}>
         <ExerciseInHand live={live} exercise={exercise} />
         <SetList exercise={exercise} />
-        <BelowFold>
-          <ExerciseQueue live={live} />
-        </BelowFold>
+        {isSettled && <ExerciseQueue live={live} />}
       </Body>
     </Screen>
   );
